@@ -1,0 +1,80 @@
+import { addDays, type IsoDate } from "@/forecast/calendar";
+import { isClearCode } from "@/forecast/codes";
+import type { Outlook } from "@/forecast/outlook";
+import type { Hour } from "@/forecast/timeline";
+
+import { type Advice, type HourMark, type Level, phrase } from "../advice";
+import { hoursBetween, remaining, startOf } from "../hours";
+import { hasAny, highest, lowest } from "../lists";
+import { cannotSay } from "../unknown";
+
+const NIGHT_START = 18;
+const NIGHT_END = 9;
+
+/** Mildest first. */
+const THREATS = ["none", "unknown", "ground", "risk", "likely"] as const;
+type Threat = (typeof THREATS)[number];
+type Night = { date: IsoDate; hours: Hour[]; threat: Threat };
+
+const MARKS: Record<Threat, { level: Level; why: HourMark["why"] }> = {
+  none: { level: "good", why: "noFrost" },
+  unknown: { level: "unknown", why: "unknown" },
+  ground: { level: "caution", why: "groundFrost" },
+  risk: { level: "caution", why: "frostRisk" },
+  likely: { level: "poor", why: "frostLikely" },
+};
+
+export function frostAdvice(outlook: Outlook, date: IsoDate): Advice {
+  const { date: day, hours, threat } = worstNight(outlook, date);
+  const bar = hours.map((hour) => ({ hour: hour.hour, ...MARKS[threatAt(hour)] }));
+  if (threat === "unknown" || !hasAny(hours)) {
+    return { kind: "frost", date, bar, ...cannotSay(outlook, hours) };
+  }
+
+  const coldest = lowest(hours, (hour) => hour.tempC);
+  const low = phrase("frost.coldest", { temp: coldest.tempC, time: startOf(coldest) });
+  return {
+    kind: "frost",
+    date,
+    bar,
+    level: MARKS[threat].level,
+    answer: phrase(`frost.${threat}`, { day }),
+    reasons: threat === "none" ? [low] : [low, phrase(`frost.${threat}Action`)],
+    tips: threat === "none" ? [] : [phrase("frost.tip")],
+  };
+}
+
+/** The night that starts on a date. Early today, what is left of last night if that is worse. */
+function worstNight(outlook: Outlook, date: IsoDate): Night {
+  const coming = nightOf(outlook, date);
+  if (date !== outlook.today || outlook.now.hour >= NIGHT_END) return coming;
+  const ending = nightOf(outlook, addDays(date, -1));
+  // Of two equal frosts, the one that is happening now cannot wait.
+  const nights: [Night, Night] = ending.threat === "none" ? [coming, ending] : [ending, coming];
+  return highest(nights, ({ threat }) => THREATS.indexOf(threat));
+}
+
+function nightOf(outlook: Outlook, date: IsoDate): Night {
+  const hours = remaining(outlook, [
+    ...hoursBetween(outlook.day(date), NIGHT_START, 24),
+    ...hoursBetween(outlook.day(addDays(date, 1)), 0, NIGHT_END),
+  ]);
+  const threat = highest(hours.map(threatAt), (each) => THREATS.indexOf(each)) ?? "none";
+  return { date, hours, threat };
+}
+
+/** Each night ahead with any frost, named by the date on which it starts. */
+export function frostNights(outlook: Outlook): { date: IsoDate; level: Level }[] {
+  return [addDays(outlook.today, -1), ...outlook.dates]
+    .map((date) => ({ date, level: MARKS[nightOf(outlook, date).threat].level }))
+    .filter(({ level }) => level === "caution" || level === "poor");
+}
+
+function threatAt({ tempC, windKmh, code }: Hour): Threat {
+  if (tempC <= 0) return "likely";
+  if (tempC <= 2) return "risk";
+  if (tempC > 4) return "none";
+  // Under a clear, calm sky the ground gets colder than the air that the forecast measures.
+  if (tempC <= 4 && windKmh < 10 && isClearCode(code)) return "ground";
+  return tempC <= 4 && (windKmh >= 10 || code > 1) ? "none" : "unknown";
+}

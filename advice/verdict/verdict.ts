@@ -1,0 +1,60 @@
+import type { IsoDate } from "@/forecast/calendar";
+import { isIceCode } from "@/forecast/codes";
+import type { Outlook } from "@/forecast/outlook";
+
+import type { Mode, Phrase } from "../advice";
+import { type Condition, conditionOf, type Sky, skyOfDay } from "../condition";
+import { frostAdvice } from "../farm/frost";
+import { hasAny, highest, type NonEmpty } from "../lists";
+import { fairVerdict } from "./fairWeather";
+import { hazardOf } from "./hazards";
+import { type Period, periodOf } from "./period";
+import { plainRain, rainVerdict } from "./wetWeather";
+
+export type Verdict = {
+  headline: Phrase;
+  /** What the headline alone would hide, such as rain on a day of dangerous heat. */
+  notes: Phrase[];
+  /** Added for farmers. */
+  frost: Phrase | undefined;
+  condition: Condition;
+  sky: Sky;
+  isNight: boolean;
+  /** The highest chance of rain in the hours covered. */
+  chance: number;
+};
+
+export function verdictFor(outlook: Outlook, date: IsoDate, mode: Mode): Verdict {
+  const period = periodOf(outlook, date, mode);
+  const { hours, rainy, isDistant } = period;
+  const condition = conditionOf(hours, [...rainy, ...hours.filter(({ code }) => isIceCode(code))]);
+  const [headline, ...notes] = sentencesOf(period, condition);
+  const blur = ({ textKey, params }: Phrase): Phrase => ({
+    textKey,
+    params: { ...params, rough: isDistant },
+  });
+  return {
+    headline: blur(headline),
+    notes: notes.map(blur),
+    frost: mode === "farmer" ? frostWarning(outlook, date) : undefined,
+    condition,
+    sky: skyOfDay(condition, hours),
+    isNight: period.part === "night",
+    chance: highest(hours, (hour) => hour.chance)?.chance ?? NaN,
+  };
+}
+
+const SPEAKS_OF_RAIN = /storm|freezingRain|snow/;
+
+function sentencesOf(period: Period, condition: Condition): NonEmpty<Phrase> {
+  const hazard = hazardOf(period);
+  const { rainy } = period;
+  if (!hasAny(rainy)) return hazard ? [hazard] : fairVerdict(period, condition);
+  if (!hazard) return rainVerdict(period, rainy);
+  return SPEAKS_OF_RAIN.test(hazard.textKey) ? [hazard] : [hazard, plainRain(period, rainy)];
+}
+
+function frostWarning(outlook: Outlook, date: IsoDate): Phrase | undefined {
+  const { level, answer } = frostAdvice(outlook, date);
+  return level === "caution" || level === "poor" ? answer : undefined;
+}

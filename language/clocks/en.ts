@@ -1,0 +1,23 @@
+import type { Minutes } from "@/forecast/calendar";
+
+import { type Clock, type ClockStyle, dial, digital, isMidnight, isMorning, isNoon } from "./clock";
+
+const withHalf = (time: Minutes): string => `${dial(time)} ${isMorning(time) ? "am" : "pm"}`;
+const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;
+
+function named(time: Minutes): string {
+  if (isNoon(time)) return "noon";
+  return isMidnight(time) ? "midnight" : withHalf(time);
+}
+
+export const englishClock: Clock = {
+  label: (time, style) => (isDigital(style) ? digital(time) : withHalf(time)),
+  phrase: (relation, time, style) =>
+    `${relation} ${isDigital(style) ? digital(time) : named(time)}`,
+  span({ start, end }, style) {
+    if (isDigital(style)) return `${digital(start)}–${digital(end)}`;
+    const sameHalf = start < end && isMorning(start) === isMorning(end) && !isMidnight(end);
+    const first = sameHalf ? dial(start) : named(start);
+    return style.spoken ? `from ${first} to ${named(end)}` : `${first}–${named(end)}`;
+  },
+};

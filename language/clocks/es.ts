@@ -1,0 +1,55 @@
+import type { Minutes } from "@/forecast/calendar";
+
+import {
+  type Clock,
+  type ClockStyle,
+  dial,
+  dialHour,
+  digital,
+  hourOf,
+  isMidnight,
+  isMorning,
+  isNoon,
+  type Relation,
+} from "./clock";
+
+const PREPOSITIONS: Record<Relation, string> = {
+  at: "a",
+  around: "hacia",
+  from: "desde",
+  after: "después de",
+  until: "hasta",
+  before: "antes de",
+  by: "antes de",
+};
+
+const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;
+const figures = (time: Minutes): string => digital(time).replace(/^0/, "");
+const counted = (time: Minutes): string => (dial(time) === "1" ? "una" : dial(time));
+
+function partOfDay(time: Minutes): string {
+  const hour = hourOf(time);
+  if (hour === 0 || hour >= 20) return "de la noche";
+  if (hour === 12) return "del mediodía";
+  if (hour < 6) return "de la madrugada";
+  return hour < 12 ? "de la mañana" : "de la tarde";
+}
+
+function withArticle(time: Minutes, style: ClockStyle): string {
+  if (isNoon(time)) return "el mediodía";
+  if (isMidnight(time)) return "la medianoche";
+  if (isDigital(style)) return `${hourOf(time) === 1 ? "la" : "las"} ${figures(time)}`;
+  return `${dialHour(time) === 1 ? "la" : "las"} ${counted(time)} ${partOfDay(time)}`;
+}
+
+export const spanishClock: Clock = {
+  label: (time, style) =>
+    isDigital(style) ? figures(time) : `${dial(time)} ${isMorning(time) ? "a.m." : "p.m."}`,
+  phrase: (relation, time, style) =>
+    `${PREPOSITIONS[relation]} ${withArticle(time, style)}`.replace(/(^a|de) el /, "$1l "),
+  span({ start, end }, style) {
+    if (isDigital(style)) return `de ${figures(start)} a ${figures(end)}`;
+    const opening = partOfDay(start) === partOfDay(end) ? "" : ` ${partOfDay(start)}`;
+    return `de ${counted(start)}${opening} a ${counted(end)} ${partOfDay(end)}`;
+  },
+};
