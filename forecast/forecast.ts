@@ -7,6 +7,8 @@ export const Instant = v.pipe(
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
 
+export const CalendarDate = v.pipe(v.string(), v.isoDate());
+
 export const positionFields = {
   latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
@@ -28,7 +30,7 @@ const HourPointSchema = v.object({
 });
 
 const DayPointSchema = v.object({
-  date: v.pipe(v.string(), v.isoDate()),
+  date: CalendarDate,
   maxC: Reading,
   minC: Reading,
   precipSumMm: Reading,

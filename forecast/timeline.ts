@@ -1,5 +1,5 @@
 import { addDays, daysBetween, HOUR_MS, type IsoDate, type Minutes, minutesOf } from "./calendar";
-import type { DayPoint, Forecast, HourPoint } from "./forecast";
+import type { DayPoint, Forecast } from "./forecast";
 
 /**
  * A forecast hour as the rules read it. An unknown value is NaN, which fails every comparison:

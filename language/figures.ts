@@ -43,7 +43,7 @@ export function figuresIn(
   function measure(unit: Measure | typeof windUnit | typeof rainUnit, value: number): string {
     if (Number.isNaN(value)) return t(`figure.${voice}.unknown`);
     const amount = number(value, unit === "in" ? 2 : undefined);
-    return t(`figure.${voice}.${unit}`, spoken ? { amount, count: Math.abs(value) } : { amount });
+    return t(`figure.${voice}.${unit}`, { amount, count: Math.abs(value) });
   }
 
   const degrees = (celsius: number): number =>

@@ -3,11 +3,10 @@ import { byImportance } from "@/advice/cards";
 import type { Fit, Slot } from "@/advice/plans/planFit";
 import type { Verdict } from "@/advice/verdict/verdict";
 import type { WeekAhead } from "@/advice/weekAhead";
-import { isStale } from "@/forecast/age";
 import type { Forecast } from "@/forecast/forecast";
 import type { Day } from "@/forecast/timeline";
 
-import { ageNote, cardInBrief, verdictPhrases } from "./passages";
+import { cardInBrief, fitName, staleNote, verdictPhrases } from "./passages";
 import { capitalised, type Style, type Words, wordsFor } from "./words";
 
 export const MESSAGE_LIMIT = 500;
@@ -58,7 +57,7 @@ export function weekMessage(sender: Sender, { summary, workPlan, days }: WeekAhe
 
 export function planMessage(sender: Sender, title: string, slot: Slot, fit: Fit): string {
   return compose(sender, (words) => {
-    const rating = { label: words.t("plans.fit"), text: words.t(`plans.fits.${fit.level}`) };
+    const rating = { label: words.t("plans.fit"), text: fitName(words, fit) };
     return [
       [essential(title)],
       [essential(`${sender.placeName}, ${words.date(slot.date)}, ${words.span(slot)}`)],
@@ -83,8 +82,7 @@ function rangeOf(words: Words, { minC, maxC }: Day): string {
 function compose({ style, forecast, now }: Sender, write: (words: Words) => Piece[][]): string {
   // It may be read tomorrow, so no day is called "today".
   const words = wordsFor(style, { today: null });
-  const age =
-    forecast && isStale(forecast, now) ? words.sentences([ageNote(words, forecast, now)]) : "";
+  const age = words.sentences([staleNote(words, forecast, now)]);
   const lines = [...write(words), [essential(age)], [essential(words.t("forecast.shortCredit"))]];
 
   const upTo = (rank: number): string =>

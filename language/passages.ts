@@ -1,7 +1,7 @@
 import { type Advice, type Phrase, phrase } from "@/advice/advice";
 import type { Fit } from "@/advice/plans/planFit";
 import type { Verdict } from "@/advice/verdict/verdict";
-import { ageOf } from "@/forecast/age";
+import { ageOf, isStale } from "@/forecast/age";
 import type { IsoDate } from "@/forecast/calendar";
 import type { Forecast } from "@/forecast/forecast";
 import type { Day } from "@/forecast/timeline";
@@ -42,9 +42,22 @@ export function cardInFull(words: Words, card: Advice, shown: IsoDate): string {
   return words.sentences([cardInBrief(words, card, shown), ...card.reasons]);
 }
 
-/** "Poor. Rain likely at 1 pm, 65% chance. Pick a spot with a roof." */
-export function fitInFull(words: Words, { level, tips }: Fit): string {
-  return words.sentences([words.t(`plans.fits.${level}`), ...tips]);
+/** "Poor. Rain likely at 1 pm, 65% chance. Pick a spot with a roof." A plan that is over has no fit. */
+export function fitInFull(words: Words, fit: Fit | undefined): string {
+  return words.sentences([fitName(words, fit), ...(fit?.tips ?? [])]);
+}
+
+export function fitName({ t }: Words, fit: Fit | undefined): string {
+  return t(`plans.fits.${fit?.level ?? "finished"}`);
+}
+
+/** The forecast's age, once it is old enough to mention. */
+export function staleNote(
+  words: Words,
+  forecast: Forecast | null | undefined,
+  now: number,
+): string | undefined {
+  return forecast && isStale(forecast, now) ? ageNote(words, forecast, now) : undefined;
 }
 
 export function ageNote(

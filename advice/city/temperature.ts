@@ -48,7 +48,8 @@ function decide(outlook: Outlook, hours: Hour[]): Finding {
 }
 
 function reliefAfter(outlook: Outlook, peak: Hour, isBad: (hour: Hour) => boolean): Phrase[] {
-  const hour = outlook.hours.slice(peak.index).find((later) => !isBad(later));
+  // Not the small hours: Hindi and Swahili count those as part of the day before.
+  const hour = outlook.hours.slice(peak.index).find((later) => !isBad(later) && later.hour >= 4);
   if (!hour || Number.isNaN(hour.feelsC)) return [];
   return [phrase("temperature.eases", { day: hour.date, time: startOf(hour) })];
 }

@@ -40,16 +40,15 @@ export const SEASONS = {
 export type CropKind = keyof typeof SEASONS;
 export const CROP_KINDS = Object.keys(SEASONS) as CropKind[];
 
-export type Crop = {
+export type Planting = {
   kind: CropKind;
   /** Day 1 of the season, worked out from the stage that the farmer picked. */
   plantedOn: IsoDate;
-  area: number | null;
-  areaUnit: AreaUnit;
-  method: Method;
 };
 
-export function seasonDay(crop: Crop, date: IsoDate): number {
+export type Crop = Planting & { area: number | null; areaUnit: AreaUnit; method: Method };
+
+export function seasonDay(crop: Planting, date: IsoDate): number {
   return daysBetween(crop.plantedOn, date) + 1;
 }
 
@@ -64,7 +63,7 @@ export function growthOn({ days }: Season, day: number): { stage: Stage; done: n
   return null;
 }
 
-export function stageOn(crop: Crop, date: IsoDate): Stage | null {
+export function stageOn(crop: Planting, date: IsoDate): Stage | null {
   return growthOn(SEASONS[crop.kind], seasonDay(crop, date))?.stage ?? null;
 }
 

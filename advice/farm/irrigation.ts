@@ -3,7 +3,7 @@ import type { Outlook } from "@/forecast/outlook";
 import type { Hour } from "@/forecast/timeline";
 
 import { type Advice, type Phrase, phrase } from "../advice";
-import { hoursFrom } from "../hours";
+import { hoursFrom, remaining, wakingHours } from "../hours";
 import { rainMark, totalRain } from "../rain";
 import type { Crop } from "./crops";
 import { CAN_LITRES, waterAmounts } from "./water";
@@ -25,7 +25,7 @@ export function irrigationAdvice(outlook: Outlook, date: IsoDate, crops: Crop[])
     date,
     answer: phrase(`irrigation.${answer}`),
     reasons: [reason],
-    bar: ahead.slice(0, 24).map(rainMark),
+    bar: remaining(outlook, wakingHours(outlook.day(date))).map(rainMark),
   };
   if (answer === "skip") return { ...card, level: "good" };
 

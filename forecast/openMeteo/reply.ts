@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { CalendarDate } from "../forecast";
+
 const LocalTime = v.pipe(v.string(), v.isoDateTime());
 const Numbers = v.optional(v.array(v.nullable(v.number())));
 const Times = v.optional(v.array(v.nullable(LocalTime)));
@@ -38,7 +40,7 @@ export const ReplySchema = v.pipe(
     utc_offset_seconds: v.number(),
     hourly: v.object({ time: v.array(LocalTime), ...HOURLY_COLUMNS }),
     daily: v.object({
-      time: v.pipe(v.array(v.pipe(v.string(), v.isoDate())), v.nonEmpty()),
+      time: v.pipe(v.array(CalendarDate), v.nonEmpty()),
       ...DAILY_COLUMNS,
     }),
   }),

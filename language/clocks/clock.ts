@@ -30,3 +30,8 @@ export const pastTheHour = (time: Minutes, separator = ":"): string =>
 
 /** "3" or "3:15" */
 export const dial = (time: Minutes): string => dialHour(time) + pastTheHour(time);
+
+/** Whether one word for the part of day can serve both ends of a span. */
+export function sharePart({ start, end }: Span, partOfDay: (time: Minutes) => string): boolean {
+  return partOfDay(start) === partOfDay(end) && end - start < DAY / 2;
+}

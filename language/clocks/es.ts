@@ -11,6 +11,7 @@ import {
   isMorning,
   isNoon,
   type Relation,
+  sharePart,
 } from "./clock";
 
 const PREPOSITIONS: Record<Relation, string> = {
@@ -46,10 +47,11 @@ export const spanishClock: Clock = {
   label: (time, style) =>
     isDigital(style) ? figures(time) : `${dial(time)} ${isMorning(time) ? "a.m." : "p.m."}`,
   phrase: (relation, time, style) =>
-    `${PREPOSITIONS[relation]} ${withArticle(time, style)}`.replace(/(^a|de) el /, "$1l "),
+    `${PREPOSITIONS[relation]} ${withArticle(time, style)}`.replace(/(^a| de) el /, "$1l "),
   span({ start, end }, style) {
     if (isDigital(style)) return `de ${figures(start)} a ${figures(end)}`;
-    const opening = partOfDay(start) === partOfDay(end) ? "" : ` ${partOfDay(start)}`;
-    return `de ${counted(start)}${opening} a ${counted(end)} ${partOfDay(end)}`;
+    const opening = sharePart({ start, end }, partOfDay) ? "" : ` ${partOfDay(start)}`;
+    const figure = style.spoken ? counted : dial;
+    return `de ${figure(start)}${opening} a ${figure(end)} ${partOfDay(end)}`;
   },
 };

@@ -38,16 +38,20 @@ function named(time: Minutes, { twelveHour, spoken }: ClockStyle): string {
   if (isNoon(time)) return "midi";
   if (isMidnight(time)) return "minuit";
   const hour = hourOf(time);
-  if (spoken)
-    return `${hour === 1 ? "une" : hour} heure${hour > 1 ? "s" : ""}${pastTheHour(time, " ")}`;
+  if (spoken) {
+    // "Après 2 heures" alone would be heard as a duration.
+    const early = hour >= 1 && hour <= 5 ? " du matin" : "";
+    return `${hour === 1 ? "une" : hour} heure${hour > 1 ? "s" : ""}${pastTheHour(time, " ")}${early}`;
+  }
   if (!twelveHour || hour % 12 === 0) return figures(hour, time);
   return `${figures(dialHour(time), time)} ${partOfDay(time)}`;
 }
 
+const elided = (text: string): string => text.replace("de une", "d’une");
+
 export const frenchClock: Clock = {
   label: (time, { twelveHour }) =>
     twelveHour ? `${dial(time)} ${isMorning(time) ? "AM" : "PM"}` : figures(hourOf(time), time),
-  phrase: (relation, time, style) => `${PREPOSITIONS[relation]} ${named(time, style)}`,
-  span: ({ start, end }, style) =>
-    `de ${named(start, style)} à ${named(end, style)}`.replace("de une", "d’une"),
+  phrase: (relation, time, style) => elided(`${PREPOSITIONS[relation]} ${named(time, style)}`),
+  span: ({ start, end }, style) => elided(`de ${named(start, style)} à ${named(end, style)}`),
 };

@@ -1,6 +1,6 @@
 import type { Minutes } from "@/forecast/calendar";
 
-import { type Clock, dial, digital, hourOf, type Relation } from "./clock";
+import { type Clock, dial, digital, hourOf, type Relation, sharePart } from "./clock";
 
 const POSTPOSITIONS: Record<Relation, string> = {
   at: "",
@@ -25,5 +25,5 @@ export const hindiClock: Clock = {
   label: (time, { twelveHour }) => (twelveHour ? named(time) : digital(time)),
   phrase: (relation, time) => `${named(time)} बजे${POSTPOSITIONS[relation]}`,
   span: ({ start, end }) =>
-    `${named(start)} से ${partOfDay(start) === partOfDay(end) ? dial(end) : named(end)} बजे तक`,
+    `${named(start)} से ${sharePart({ start, end }, partOfDay) ? dial(end) : named(end)} बजे तक`,
 };

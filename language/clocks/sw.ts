@@ -1,6 +1,6 @@
 import type { Minutes } from "@/forecast/calendar";
 
-import { type Clock, digital, hourOf, type Relation } from "./clock";
+import { type Clock, digital, hourOf, type Relation, sharePart } from "./clock";
 
 const PREPOSITIONS: Record<Relation, string> = {
   at: "",
@@ -35,5 +35,5 @@ export const swahiliClock: Clock = {
   label: digital,
   phrase: (relation, time) => PREPOSITIONS[relation] + named(time),
   span: ({ start, end }) =>
-    `${partOfDay(start) === partOfDay(end) ? counted(start) : named(start)} hadi ${named(end)}`,
+    `${sharePart({ start, end }, partOfDay) ? counted(start) : named(start)} hadi ${named(end)}`,
 };
