@@ -1,0 +1,80 @@
+import type { Level } from "@/advice/advice";
+import type { Condition } from "@/advice/condition";
+import type { Language } from "@/language/languages";
+
+type Hex = `#${string}`;
+
+export type Tone = "ink" | "muted" | "rain" | Level;
+export type Palette = Record<Tone | "page" | "line", Hex>;
+
+export const PALETTES: Record<"light" | "dark", Palette> = {
+  dark: {
+    page: "#000000",
+    ink: "#FFFFFF",
+    muted: "#A5A5AA",
+    line: "#303033",
+    good: "#7EDB9B",
+    caution: "#FFC95C",
+    poor: "#FF9287",
+    unknown: "#A5A5AA",
+    rain: "#86B6FF",
+  },
+  light: {
+    page: "#FFFFFF",
+    ink: "#000000",
+    muted: "#5C5C62",
+    line: "#DCDCE0",
+    good: "#146C36",
+    caution: "#8A5A00",
+    poor: "#B3261E",
+    unknown: "#5C5C62",
+    rain: "#1D56B8",
+  },
+};
+
+export const CONDITION_COLOURS: Record<Condition, { top: Hex; bottom: Hex; ink: Hex }> = {
+  clear: { top: "#FFE885", bottom: "#FFBE3B", ink: "#1A1400" },
+  cloudy: { top: "#CDD2D9", bottom: "#9CA5B1", ink: "#101317" },
+  rain: { top: "#2C69D1", bottom: "#14337F", ink: "#FFFFFF" },
+  storm: { top: "#7449C6", bottom: "#38207A", ink: "#FFFFFF" },
+  snow: { top: "#F5FAFF", bottom: "#C3DEF7", ink: "#0B1B2B" },
+  fog: { top: "#EEEEEC", bottom: "#D0D2D3", ink: "#161718" },
+};
+
+/** On a weather colour everything is in one ink: a second would lose contrast. */
+export function paletteOn(condition: Condition): Palette {
+  const { top: page, ink } = CONDITION_COLOURS[condition];
+  return {
+    page,
+    ink,
+    muted: ink,
+    line: ink,
+    good: ink,
+    caution: ink,
+    poor: ink,
+    unknown: ink,
+    rain: ink,
+  };
+}
+
+export const TEXT_SIZES = {
+  temperature: 80,
+  verdict: 32,
+  choice: 26,
+  answer: 22,
+  header: 20,
+  body: 18,
+  label: 16,
+  small: 14,
+} as const;
+
+export const GUTTER = { weather: 24, choices: 36 } as const;
+export const TOUCH_SIZE = 48;
+export const PHONE_WIDTH = 480;
+
+export const TYPEFACE = "PublicSans_400Regular";
+
+/** Public Sans has no Devanagari, so Hindi takes the system font. */
+export function fontFor(language: Language): string | undefined {
+  return language === "hi" ? undefined : TYPEFACE;
+}

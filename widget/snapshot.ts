@@ -1,0 +1,31 @@
+import type { Forecast } from "@/forecast/forecast";
+import type { PhonePreferences, Storage } from "@/services/services";
+import { pickPlace, type Place, PlaceSchema } from "@/stores/place";
+import type { Settings } from "@/stores/settings";
+import { readSettings } from "@/stores/settingsStore";
+import { readForecast } from "@/stores/storage/forecastCache";
+import { decodeList, KEYS } from "@/stores/storage/format";
+
+export type Snapshot = {
+  settings: Settings;
+  place: Place | undefined;
+  forecast: Forecast | null;
+  isDamaged: boolean;
+};
+
+/** The widget runs without the app, so it reads storage itself. It repairs nothing. */
+export async function readSnapshot(storage: Storage, phone: PhonePreferences): Promise<Snapshot> {
+  const [settingsText, placesText] = await Promise.all([
+    storage.get(KEYS.settings),
+    storage.get(KEYS.places),
+  ]);
+  const settings = readSettings(settingsText, phone).value;
+  const { value: places, isDamaged } = decodeList(PlaceSchema, placesText);
+  const place = pickPlace(places, settings.widgetPlaceId, settings.activePlaceId);
+  return {
+    settings,
+    place,
+    isDamaged,
+    forecast: place ? await readForecast(storage, place) : null,
+  };
+}
