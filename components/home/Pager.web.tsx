@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useRef } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import { PHONE_WIDTH } from "../ui/theme";
+import type { PagerProps } from "./pagerProps";
+
+/** react-native-pager-view has no web side. */
+export function Pager({ page, onPage, pages }: PagerProps): ReactNode {
+  const width = Math.min(useWindowDimensions().width, PHONE_WIDTH);
+  const scroller = useRef<ScrollView>(null);
+  const restingAt = useRef(0);
+
+  useEffect(() => {
+    if (restingAt.current !== page)
+      scroller.current?.scrollTo({ x: page * width, animated: false });
+    restingAt.current = page;
+  }, [page, width]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID="day-pager"
+      horizontal
+      pagingEnabled
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        restingAt.current = Math.round(contentOffset.x / width);
+        onPage(restingAt.current);
+      }}
+    >
+      {pages.map((content, index) => (
+        <View
+          key={index}
+          aria-hidden={index !== page}
+          style={{ width, flexGrow: 1, justifyContent: "center" }}
+        >
+          {content}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

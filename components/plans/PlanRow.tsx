@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { fitInFull, fitName, staleNote } from "@/language/passages";
+import { capitalised, type Words } from "@/language/words";
+import { useApp, useStatus } from "@/stores/hooks";
+import { type Place, placeName } from "@/stores/place";
+import { type Plan, planName, slotOf, timesOf } from "@/stores/plan";
+
+import { AdviceRow } from "../advice/AdviceRow";
+import { layout } from "../ui/layout";
+import { Caption } from "../ui/Text";
+import { Touch } from "../ui/Touch";
+import { useWords } from "../ui/useWords";
+import { BetterTimes } from "./BetterTimes";
+import { useRating } from "./useRating";
+
+export const PlanRow = memo(function PlanRow({
+  plan,
+  place,
+}: {
+  plan: Plan;
+  place: Place;
+}): ReactNode {
+  const { plans } = useApp();
+  const now = useStatus((status) => status.now);
+  const slot = slotOf(plan);
+  const rating = useRating(slot, place);
+  const { fit, forecast, today } = rating;
+  const { words, aloud } = useWords(today);
+
+  const name = planName(words.t, plan);
+  const age = staleNote(words, forecast, now);
+  const whenAndWhere = ({ span, t }: Words): string =>
+    `${capitalised(span(slot))}, ${placeName(t, place)}`;
+  const spoken = [
+    name,
+    whenAndWhere(aloud),
+    fitInFull(aloud, fit),
+    staleNote(aloud, forecast, now),
+  ];
+
+  return (
+    <View style={[layout.gutters, styles.plan]}>
+      <Touch
+        testID="plan-row"
+        label={aloud.sentences(spoken)}
+        onPress={() => router.navigate(`/plans/${plan.id}`)}
+      >
+        <AdviceRow picture={plan.kind} label={whenAndWhere(words)} answer={name} level={fit?.level}>
+          <Caption>
+            <Caption tone={fit?.level ?? "muted"}>{words.sentences([fitName(words, fit)])}</Caption>{" "}
+            {words.sentences([...(fit?.tips ?? []), age])}
+          </Caption>
+        </AdviceRow>
+      </Touch>
+      <BetterTimes
+        slot={slot}
+        rating={rating}
+        move={(to) => plans.put({ ...plan, ...timesOf(to) })}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  plan: { paddingVertical: 10 },
+});

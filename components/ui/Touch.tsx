@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+import { useApp } from "@/stores/hooks";
+
+import { TOUCH_SIZE } from "./theme";
+
+export type TouchProps = Omit<PressableProps, "style" | "onPress" | "aria-label"> & {
+  /** What a screen reader calls it. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Every control is one of these, so none lacks a name, a role, a haptic or room for a thumb. */
+export function Touch({ label, onPress, style, role = "button", ...props }: TouchProps): ReactNode {
+  const { services } = useApp();
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      onPress={() => {
+        services.tick();
+        onPress();
+      }}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
+  pressed: { opacity: 0.55 },
+});
