@@ -19,7 +19,7 @@ const ROW = { width: "match_parent", flexDirection: "row", alignItems: "center" 
 /** The library calls this as a plain function, so it may use no hooks, fragments or null returns. */
 export function TodayWidget({ content, size }: Props): ReactElement {
   const { title, message, weather } = content;
-  const { top, bottom, ink } = CONDITION_COLOURS[content.condition];
+  const { page, bottom, ink } = CONDITION_COLOURS[content.condition];
   const { rangeSize, messageSize, showsCard } = layoutFor(content, size);
   // The layout counts on these sizes, and a bitmap has no room to grow.
   const type = (fontSize: number): { style: TextWidgetStyle; allowFontScaling: boolean } => ({
@@ -39,7 +39,7 @@ export function TodayWidget({ content, size }: Props): ReactElement {
         paddingHorizontal: PADDING.horizontal,
         paddingVertical: PADDING.vertical,
         borderRadius: 20,
-        backgroundGradient: { from: top, to: bottom, orientation: "TOP_BOTTOM" },
+        backgroundGradient: { from: page, to: bottom, orientation: "TOP_BOTTOM" },
       }}
     >
       <FlexWidget style={{ width: "match_parent" }}>

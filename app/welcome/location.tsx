@@ -7,6 +7,7 @@ import { LinkButton, MainButton } from "@/components/ui/buttons";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { goBack, Screen } from "@/components/ui/Screen";
 import { SpeakButton } from "@/components/weather/SpeakButton";
+import type { LocationFault } from "@/services/services";
 import { useApp } from "@/stores/hooks";
 import { blankPlace } from "@/stores/place";
 import { addPlace } from "@/stores/placeActions";
@@ -14,8 +15,14 @@ import { addPlace } from "@/stores/placeActions";
 export default function AskForLocation(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
+
+  function searchInstead(location?: LocationFault): void {
+    router.replace({ pathname: "/places/new", params: { location } });
+    app.settings.change({ onboarded: true });
+  }
+
   const { isLocating, locate } = useLocating(async (answer) => {
-    if (typeof answer === "string") return router.replace(`/places/new?location=${answer}`);
+    if (typeof answer === "string") return searchInstead(answer);
     const place = { ...blankPlace(app.services.now()), ...answer, isCurrentLocation: true };
     await addPlace(app, place).catch(app.notices.reportFailedSave);
   });
@@ -41,7 +48,7 @@ export default function AskForLocation(): ReactNode {
             testID="skip-location"
             size="body"
             label={t("location.skip")}
-            onPress={() => router.replace("/places/new")}
+            onPress={() => searchInstead()}
           />
         </>
       }

@@ -12,7 +12,7 @@ import { LEVEL_ICONS } from "./LevelMark";
 export function LevelLine({ level, text }: { level: Level; text: string }): ReactNode {
   return (
     <View style={styles.line}>
-      <Icon name={LEVEL_ICONS[level]} tone={level} size={18} />
+      <Icon name={LEVEL_ICONS[level]} tone={level} size={20} />
       <Text size="label" tone={level} style={layout.shrink}>
         {text}
       </Text>

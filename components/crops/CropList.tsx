@@ -53,7 +53,7 @@ export function CropList({ place }: { place: Place }): ReactNode {
               <Picture of={stageOn(crop, today) ?? "ripening"} size={56} />
               <View style={layout.fill}>
                 <Text size="choice">{name}</Text>
-                <Caption>{details(crop).join(" · ")}</Caption>
+                <Caption>{details(crop).join("\n")}</Caption>
               </View>
             </Touch>
           );

@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
   temperature: {
     flexDirection: "row",
     flexWrap: "wrap",
+    columnGap: 6,
+    marginTop: 2,
     alignItems: "center",
     justifyContent: "center",
   },

@@ -18,7 +18,7 @@ export function LocationHelp({ fault }: { fault: LocationFault }): ReactNode {
     <Caption>{t("location.browserSettings")}</Caption>
   );
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert" aria-live="polite" style={{ gap: 8 }}>
       <Caption tone="caution">{t(`location.${fault}`)}</Caption>
       {fault === "denied" && remedy}
     </View>

@@ -6,6 +6,7 @@ import { type Place, placeName } from "@/stores/place";
 
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
+import { Tinted } from "../ui/look";
 import { Text } from "../ui/Text";
 import { Touch } from "../ui/Touch";
 import { useWords } from "../ui/useWords";
@@ -34,7 +35,11 @@ export function PlaceSwitcher({ place }: { place: Place }): ReactNode {
         </Text>
         <Icon name="expand-more" />
       </Touch>
-      {isOpen && isFocused && <PlaceSheet activeId={place.id} onClose={() => setOpen(false)} />}
+      {isOpen && isFocused && (
+        <Tinted>
+          <PlaceSheet activeId={place.id} onClose={() => setOpen(false)} />
+        </Tinted>
+      )}
     </>
   );
 }

@@ -27,7 +27,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
   const phoneTheme = useColorScheme() === "dark" ? "dark" : "light";
   const palette = PALETTES[theme === "phone" ? phoneTheme : theme];
   const look = useMemo(
-    () => ({ palette, fontFamily: fontFamilyFor(language) }),
+    () => ({ theme: palette, palette, fontFamily: fontFamilyFor(language) }),
     [palette, language],
   );
 
@@ -50,7 +50,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   phone: {
     flex: 1,
-    alignSelf: "center",
+    marginHorizontal: "auto",
     width: "100%",
     maxWidth: Platform.select({ web: PHONE_WIDTH }),
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { layout } from "./layout";
 import { Caption, Text } from "./Text";
@@ -46,7 +46,7 @@ export function Choices<T>({
               onPress={() => onChange(option.value)}
               style={layout.row}
             >
-              {option.picture}
+              {option.picture && <View style={styles.picture}>{option.picture}</View>}
               <View style={layout.shrink}>
                 <Underline shown={isChosen}>
                   <Text size="choice" tone={isChosen || stacked ? "ink" : "muted"}>
@@ -62,3 +62,7 @@ export function Choices<T>({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { paddingVertical: 8 },
+});

@@ -9,7 +9,7 @@ import { Header, type HeaderProps } from "./Header";
 import { layout } from "./layout";
 import { Tinted, usePalette } from "./look";
 import { NoticeBar } from "./NoticeBar";
-import { GUTTER } from "./theme";
+import { CONDITION_COLOURS, GUTTER } from "./theme";
 
 /** True above the tab bar, which keeps clear of the home bar itself. */
 export const AboveTabs = createContext(false);
@@ -28,7 +28,7 @@ export function Screen({ condition, footer, children, ...header }: Props): React
   return (
     <View role="main" style={[layout.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <Tinted condition={condition}>
+        <Tinted palette={condition && CONDITION_COLOURS[condition]}>
           <Header {...header} />
         </Tinted>
         <View style={layout.fill}>{children}</View>

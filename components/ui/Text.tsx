@@ -8,14 +8,17 @@ export type TextSize = keyof typeof TEXT_SIZES;
 
 type Props = TextProps & { size?: TextSize; tone?: Tone; centred?: boolean };
 
-// No line height: Android clips Devanagari and stacked accents inside a tight one.
 export function Text({ size = "body", tone = "ink", centred, style, ...props }: Props): ReactNode {
   const { palette, fontFamily } = useLook();
+  const fontSize = TEXT_SIZES[size];
+  // The system font keeps its own line height, outside of which Android clips Devanagari.
+  const lineHeight =
+    fontFamily && fontSize <= TEXT_SIZES.body ? Math.round(fontSize * 1.3) : undefined;
   const textAlign = centred ? "center" : undefined;
   return (
     <NativeText
       {...props}
-      style={[{ fontSize: TEXT_SIZES[size], color: palette[tone], fontFamily, textAlign }, style]}
+      style={[{ fontSize, lineHeight, color: palette[tone], fontFamily, textAlign }, style]}
     />
   );
 }

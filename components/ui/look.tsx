@@ -1,28 +1,27 @@
 import { createContext, type ReactNode, use, useMemo } from "react";
 
-import type { Condition } from "@/advice/condition";
+import { type Palette, PALETTES } from "./theme";
 
-import { type Palette, paletteOn, PALETTES } from "./theme";
+/** `palette` is the `theme`, except inside a `Tinted`. */
+export type Look = { theme: Palette; palette: Palette; fontFamily?: string };
 
-export type Look = { palette: Palette; fontFamily: string | undefined };
-
-export const LookContext = createContext<Look>({ palette: PALETTES.light, fontFamily: undefined });
+export const LookContext = createContext<Look>({ theme: PALETTES.light, palette: PALETTES.light });
 
 export const useLook = (): Look => use(LookContext);
 export const usePalette = (): Palette => use(LookContext).palette;
 
-/** Gives its children the ink of a weather colour. With no condition, nothing changes. */
+/** Gives its children other colours, or with none, the theme's own again. */
 export function Tinted({
-  condition,
+  palette,
   children,
 }: {
-  condition?: Condition;
+  palette?: Palette;
   children: ReactNode;
 }): ReactNode {
-  const outer = useLook();
+  const { theme, fontFamily } = useLook();
   const look = useMemo(
-    () => (condition ? { ...outer, palette: paletteOn(condition) } : outer),
-    [condition, outer],
+    () => ({ theme, fontFamily, palette: palette ?? theme }),
+    [theme, fontFamily, palette],
   );
   return <LookContext value={look}>{children}</LookContext>;
 }

@@ -32,30 +32,20 @@ export const PALETTES: Record<"light" | "dark", Palette> = {
   },
 };
 
-export const CONDITION_COLOURS: Record<Condition, { top: Hex; bottom: Hex; ink: Hex }> = {
-  clear: { top: "#FFE885", bottom: "#FFBE3B", ink: "#1A1400" },
-  cloudy: { top: "#CDD2D9", bottom: "#9CA5B1", ink: "#101317" },
-  rain: { top: "#2C69D1", bottom: "#14337F", ink: "#FFFFFF" },
-  storm: { top: "#7449C6", bottom: "#38207A", ink: "#FFFFFF" },
-  snow: { top: "#F5FAFF", bottom: "#C3DEF7", ink: "#0B1B2B" },
-  fog: { top: "#EEEEEC", bottom: "#D0D2D3", ink: "#161718" },
-};
-
-/** On a weather colour everything is in one ink: a second would lose contrast. */
-export function paletteOn(condition: Condition): Palette {
-  const { top: page, ink } = CONDITION_COLOURS[condition];
-  return {
-    page,
-    ink,
-    muted: ink,
-    line: ink,
-    good: ink,
-    caution: ink,
-    poor: ink,
-    unknown: ink,
-    rain: ink,
-  };
+/** A gradient from `page` down to `bottom`. All on it is in one ink: a second would lose contrast. */
+function gradient(page: Hex, bottom: Hex, ink: Hex): Palette & { bottom: Hex } {
+  const levels = { good: ink, caution: ink, poor: ink, unknown: ink };
+  return { page, bottom, ink, muted: ink, line: ink, rain: ink, ...levels };
 }
+
+export const CONDITION_COLOURS = {
+  clear: gradient("#FFE885", "#FFBE3B", "#1A1400"),
+  cloudy: gradient("#CDD2D9", "#9CA5B1", "#101317"),
+  rain: gradient("#2C69D1", "#14337F", "#FFFFFF"),
+  storm: gradient("#7449C6", "#38207A", "#FFFFFF"),
+  snow: gradient("#F5FAFF", "#C3DEF7", "#0B1B2B"),
+  fog: gradient("#EEEEEC", "#D0D2D3", "#161718"),
+} satisfies Record<Condition, Palette>;
 
 export const TEXT_SIZES = {
   temperature: 80,

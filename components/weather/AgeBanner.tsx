@@ -8,7 +8,7 @@ import { useApp, useForecastEntry, useStatus } from "@/stores/hooks";
 
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
-import { LookContext, useLook } from "../ui/look";
+import { Tinted } from "../ui/look";
 import { Text } from "../ui/Text";
 import { PALETTES } from "../ui/theme";
 import { Touch } from "../ui/Touch";
@@ -22,7 +22,6 @@ export function AgeBanner({ placeId }: { placeId: string }): ReactNode {
   const { forecast, isRefreshing, failure } = useForecastEntry(placeId);
   const { now, isConnected } = useStatus((status) => status);
   const { words, aloud } = useWords(null);
-  const look = useLook();
 
   const isCutOff = !isConnected || failure !== null;
   if (!forecast || !(isCutOff || isStale(forecast, now))) return null;
@@ -35,7 +34,7 @@ export function AgeBanner({ placeId }: { placeId: string }): ReactNode {
   };
 
   return (
-    <LookContext value={{ ...look, palette: PALETTES.dark }}>
+    <Tinted palette={PALETTES.dark}>
       <Touch
         testID="banner"
         label={aloud.sentences([textIn(aloud), aloud.t("action.refresh")])}
@@ -47,7 +46,7 @@ export function AgeBanner({ placeId }: { placeId: string }): ReactNode {
           {textIn(words)}
         </Text>
       </Touch>
-    </LookContext>
+    </Tinted>
   );
 }
 

@@ -10,10 +10,10 @@ import { CONDITION_COLOURS } from "../ui/theme";
 type Props = { condition: Condition; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 export function Gradient({ condition, style, children }: Props): ReactNode {
-  const { top, bottom } = CONDITION_COLOURS[condition];
+  const palette = CONDITION_COLOURS[condition];
   return (
-    <LinearGradient colors={[top, bottom]} style={style}>
-      <Tinted condition={condition}>{children}</Tinted>
+    <LinearGradient colors={[palette.page, palette.bottom]} style={style}>
+      <Tinted palette={palette}>{children}</Tinted>
     </LinearGradient>
   );
 }

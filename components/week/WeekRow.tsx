@@ -52,7 +52,7 @@ export function WeekRow({ ahead, today }: { ahead: DayAhead; today: IsoDate }): 
         </View>
         <Text size="header">{lineOf(words, verdictPhrases(verdict))}</Text>
         {flags.map(({ kind, level, phrases }) => (
-          <LevelLine key={kind} level={level} text={lineOf(words, phrases)} />
+          <LevelLine key={kind} level={level} text={phrases.map(words.say).join("\n")} />
         ))}
       </View>
     </Touch>
