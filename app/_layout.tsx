@@ -1,10 +1,11 @@
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect } from "react";
 import { useStore } from "zustand";
 
 import { Crashed } from "@/components/shell/Trouble";
 import { usePalette } from "@/components/ui/look";
 import { useApp, useSetting } from "@/stores/hooks";
+import { runApp } from "@/stores/lifecycle";
 
 export const unstable_settings = { screenErrorBoundary: Crashed };
 
@@ -13,12 +14,17 @@ const FORM = { gestureEnabled: false };
 
 /** A screen that its guard forbids gives way to the first one allowed. */
 export default function AppStack(): ReactNode {
-  const hasPlaces = useStore(useApp().places, ({ value }) => value.length > 0);
+  const app = useApp();
+  useLayoutEffect(() => runApp(app), [app]);
+
+  const hasPlaces = useStore(app.places, ({ value }) => value.length > 0);
   const isNewUser = !useSetting("onboarded") && !hasPlaces;
   const contentStyle = { backgroundColor: usePalette().page };
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: "none", contentStyle }}>
+    <Stack
+      screenOptions={{ headerShown: false, animation: "none", freezeOnBlur: true, contentStyle }}
+    >
       <Stack.Protected guard={isNewUser}>
         <Stack.Screen name="welcome/index" />
         <Stack.Screen name="welcome/location" />

@@ -1,7 +1,6 @@
-import * as Linking from "expo-linking";
-
 import { watchConnection } from "./connection";
 import { tick } from "./haptics";
+import { openLink, opensAtHome } from "./links";
 import { locator } from "./locator";
 import { watchMoments } from "./moments";
 import { preferences } from "./preferences";
@@ -22,6 +21,7 @@ export const realServices: Services = {
   share,
   redrawWidget: () => redrawWidget(realServices),
   preferences,
-  openLink: (url) => void Linking.openURL(url).catch(() => undefined),
+  opensAtHome,
+  openLink,
   tick,
 };

@@ -57,6 +57,8 @@ export type Services = {
   /** Never throws. */
   redrawWidget: () => void;
   preferences: () => PhonePreferences;
+  /** False if the app was started by a link to some other screen. */
+  opensAtHome: () => boolean;
   openLink: (url: string) => void;
   /** A light haptic. */
   tick: () => void;

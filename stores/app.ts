@@ -25,7 +25,7 @@ export function createApp(given: Services): App {
   const services = { ...given, storage: redrawingWidget(given) };
   const status = createStatusStore(services);
   const notices = createNoticeStore();
-  const settings = createSettingsStore(services, status.getState().phone, notices);
+  const settings = createSettingsStore(services, notices);
   const places = createPlaceStore(services, notices);
   return {
     services,

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "@/services/services";
 
 import { activePlaceOf, type App } from "./app";
+import { defaultSettings } from "./settings";
 
 /** Long enough for the first screen to be drawn and read. */
 const TIDY_AFTER_MS = 2000;
@@ -14,14 +15,21 @@ export async function openApp(app: App): Promise<void> {
 
 /** Keeps an opened app in step with the clock and the connection. */
 export function runApp(app: App): Unsubscribe {
-  const { services, status, forecasts, voice } = app;
+  const { services, status, settings, forecasts, voice } = app;
   let tidying: ReturnType<typeof setTimeout> | undefined;
+
+  function tidy(): void {
+    const { phone } = defaultSettings(services.preferences());
+    if (JSON.stringify(phone) !== JSON.stringify(settings.getState().value.phone))
+      settings.change({ phone });
+    void forecasts.sweep();
+  }
 
   function arrive(): void {
     const place = activePlaceOf(app);
     if (place) void forecasts.refreshIfStale(place.id);
     clearTimeout(tidying);
-    tidying = setTimeout(forecasts.sweep, TIDY_AFTER_MS);
+    tidying = setTimeout(tidy, TIDY_AFTER_MS);
   }
 
   const stopConnection = services.watchConnection((isConnected) =>
@@ -30,10 +38,9 @@ export function runApp(app: App): Unsubscribe {
   const stopMoments = services.watchMoments((moment) => {
     if (moment === "leave") return voice.stop();
     status.readClock();
-    if (moment === "minute") return;
-    status.setState({ phone: services.preferences() });
-    arrive();
+    if (moment === "resume") arrive();
   });
+  status.setState({ isRunning: true });
   arrive();
 
   return () => {

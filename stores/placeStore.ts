@@ -15,8 +15,9 @@ export type PlaceStore = SavedStore<Place[]> & {
 };
 
 export function createPlaceStore(services: Services, notices: NoticeStore): PlaceStore {
-  const store = createSavedStore(services, {
+  const store = createSavedStore<Place[]>(services, {
     key: KEYS.places,
+    initial: [],
     read: (text) => decodeList(PlaceSchema, text),
     onDamage: notices.reportDamage,
   });

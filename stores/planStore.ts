@@ -19,8 +19,9 @@ export function createPlanStore(
   places: PlaceStore,
   notices: NoticeStore,
 ): PlanStore {
-  const store = createSavedStore(services, {
+  const store = createSavedStore<Plan[]>(services, {
     key: KEYS.plans,
+    initial: [],
     read(text) {
       const { value: all, isDamaged } = decodeList(PlanSchema, text);
       const placeIds = new Set(places.getState().value.map((place) => place.id));

@@ -22,6 +22,11 @@ export const SettingsSchema = v.object({
   /** Null follows the active place. */
   widgetPlaceId: v.nullable(v.string()),
   onboarded: v.boolean(),
+  /** The phone's habits when last seen. Asking it is too slow for the first frame. */
+  phone: v.object({
+    twelveHour: v.boolean(),
+    decimalMarks: v.record(v.picklist(LANGUAGES), v.string()),
+  }),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
@@ -39,11 +44,12 @@ export function defaultSettings(phone: PhonePreferences): Settings {
     activePlaceId: "",
     widgetPlaceId: null,
     onboarded: false,
+    phone: { twelveHour: phone.twelveHour, decimalMarks: phone.decimalMarks },
   };
 }
 
-export function styleOf(settings: Settings, phone: PhonePreferences): Style {
-  const { language, tempUnit, windUnit, rainUnit, clock } = settings;
+export function styleOf(settings: Settings): Style {
+  const { language, tempUnit, windUnit, rainUnit, clock, phone } = settings;
   const twelveHour = clock === "phone" ? phone.twelveHour : clock === "h12";
   const decimalMark = phone.decimalMarks[language];
   return { language, tempUnit, windUnit, rainUnit, twelveHour, decimalMark };

@@ -1,4 +1,4 @@
-import type { PhonePreferences, Services } from "@/services/services";
+import type { Services } from "@/services/services";
 
 import type { NoticeStore } from "./noticeStore";
 import { defaultSettings, type Settings, SettingsSchema } from "./settings";
@@ -10,18 +10,28 @@ export type SettingsStore = SavedStore<Settings> & {
   change: (changes: Partial<Settings>) => void;
 };
 
-export function readSettings(text: string | null, phone: PhonePreferences): Salvage<Settings> {
-  return decodeFields(SettingsSchema.entries, defaultSettings(phone), text);
+/** Never shown: the settings are read before the first screen. */
+const UNASKED = {
+  language: "en",
+  tempUnit: "C",
+  windUnit: "kmh",
+  rainUnit: "mm",
+  twelveHour: false,
+  decimalMarks: {},
+} as const;
+
+export function readSettings(
+  text: string | null,
+  preferences: Services["preferences"],
+): Salvage<Settings> {
+  return decodeFields(SettingsSchema.entries, () => defaultSettings(preferences()), text);
 }
 
-export function createSettingsStore(
-  services: Services,
-  phone: PhonePreferences,
-  notices: NoticeStore,
-): SettingsStore {
+export function createSettingsStore(services: Services, notices: NoticeStore): SettingsStore {
   const store = createSavedStore(services, {
     key: KEYS.settings,
-    read: (text) => readSettings(text, phone),
+    initial: defaultSettings(UNASKED),
+    read: (text) => readSettings(text, services.preferences),
     onDamage: notices.reportDamage,
   });
   return {

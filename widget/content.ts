@@ -41,10 +41,9 @@ const AGE_SHOWN_AFTER_MS = 6 * HOUR_MS;
 
 /** Never rejects: whatever state the storage is in, there is something to draw. */
 export async function widgetContent(services: WidgetServices): Promise<WidgetContent> {
-  const phone = services.preferences();
-  const snapshot = await readSnapshot(services.storage, phone).catch(() => undefined);
-  const settings = snapshot?.settings ?? defaultSettings(phone);
-  const style = styleOf(settings, phone);
+  const snapshot = await readSnapshot(services).catch(() => undefined);
+  const settings = snapshot?.settings ?? defaultSettings(services.preferences());
+  const style = styleOf(settings);
   const { t, sentences } = wordsFor(style, { today: null });
   const place = snapshot?.place;
 

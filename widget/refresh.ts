@@ -11,20 +11,18 @@ const REFRESH_AFTER_MS = 3 * HOUR_MS;
 
 /** Fetches for the place's stored position if its forecast is old. True if it stored a new one. */
 export async function refreshForWidget(services: WidgetServices): Promise<boolean> {
-  const { storage } = services;
-  const phone = services.preferences();
-  const { place, forecast } = await readSnapshot(storage, phone);
+  const { place, forecast } = await readSnapshot(services);
   if (!place || (forecast && !isOlderThan(REFRESH_AFTER_MS, forecast, services.now())))
     return false;
 
   const fetched = await fetchForecast(services, place);
 
   // Meanwhile the app may have moved or deleted the place, refreshed it or cleared the cache.
-  const latest = await readSnapshot(storage, phone);
+  const latest = await readSnapshot(services);
   const isUntouched =
     latest.place?.id === place.id &&
     samePosition(latest.place, place) &&
     latest.forecast?.fetchedAt === forecast?.fetchedAt;
-  if (isUntouched) await writeForecast(storage, fetched);
+  if (isUntouched) await writeForecast(services.storage, fetched);
   return isUntouched;
 }

@@ -1,5 +1,5 @@
 import type { Forecast } from "@/forecast/forecast";
-import type { PhonePreferences, Storage } from "@/services/services";
+import type { Services } from "@/services/services";
 import { pickPlace, type Place, PlaceSchema } from "@/stores/place";
 import type { Settings } from "@/stores/settings";
 import { readSettings } from "@/stores/settingsStore";
@@ -14,12 +14,15 @@ export type Snapshot = {
 };
 
 /** The widget runs without the app, so it reads storage itself. It repairs nothing. */
-export async function readSnapshot(storage: Storage, phone: PhonePreferences): Promise<Snapshot> {
+export async function readSnapshot({
+  storage,
+  preferences,
+}: Pick<Services, "storage" | "preferences">): Promise<Snapshot> {
   const [settingsText, placesText] = await Promise.all([
     storage.get(KEYS.settings),
     storage.get(KEYS.places),
   ]);
-  const settings = readSettings(settingsText, phone).value;
+  const settings = readSettings(settingsText, preferences).value;
   const { value: places, isDamaged } = decodeList(PlaceSchema, placesText);
   const place = pickPlace(places, settings.widgetPlaceId, settings.activePlaceId);
   return {

@@ -9,6 +9,7 @@ import { placeName } from "@/stores/place";
 import type { Passage } from "@/stores/voiceStore";
 
 import { layout } from "../ui/layout";
+import { BAR_HEIGHT } from "../ui/theme";
 import { useWords } from "../ui/useWords";
 import { ShareButton } from "../weather/ShareButton";
 import { SpeakButton } from "../weather/SpeakButton";
@@ -49,5 +50,5 @@ export function DayActions({ briefing }: { briefing: Briefing }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingVertical: 4 },
+  actions: { minHeight: BAR_HEIGHT, alignContent: "center" },
 });

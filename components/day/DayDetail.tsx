@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { hasAny } from "@/advice/lists";
@@ -21,7 +21,7 @@ import { DayChart } from "./DayChart";
 import { DayHeadline } from "./DayHeadline";
 import { HourRows } from "./HourRows";
 import { hoursToShow } from "./hourText";
-import { useBriefing } from "./useBriefing";
+import { type Briefing, useBriefing } from "./useBriefing";
 
 type Props = { place: Place; outlook: Outlook; date: IsoDate };
 
@@ -29,12 +29,8 @@ export function DayDetail({ place, outlook, date }: Props): ReactNode {
   const { words } = useWords(outlook.today);
   const briefing = useBriefing(place, outlook, date);
   const { condition } = briefing.verdict;
-  const hours = hoursToShow(outlook, outlook.day(date).hours);
-  const heading = (key: "chart" | "hourByHour"): ReactNode => (
-    <Text role="heading" size="answer" style={styles.heading}>
-      {words.t(`forecast.${key}`)}
-    </Text>
-  );
+  // The verdict is drawn first, and the rest a moment later.
+  const trailing = useDeferredValue<Briefing | null>(briefing, null);
 
   return (
     <Screen title={capitalised(words.date(date))} condition={condition} onBack={goBack}>
@@ -47,21 +43,38 @@ export function DayDetail({ place, outlook, date }: Props): ReactNode {
           <DayHeadline briefing={briefing} />
           <DayActions briefing={briefing} />
         </Gradient>
-        <DayCards briefing={briefing} />
-        <DayPlans place={place} date={date} />
-        <View style={layout.gutters}>
-          {hasAny(hours) && hours.length > 1 && (
-            <>
-              {heading("chart")}
-              <DayChart hours={hours} />
-            </>
-          )}
-          {heading("hourByHour")}
-          <HourRows outlook={outlook} hours={hours} />
-        </View>
-        <Credit />
+        {trailing && <Particulars briefing={trailing} />}
       </ScrollView>
     </Screen>
+  );
+}
+
+function Particulars({ briefing }: { briefing: Briefing }): ReactNode {
+  const { place, outlook, date } = briefing;
+  const { words } = useWords(outlook.today);
+  const hours = hoursToShow(outlook, outlook.day(date).hours);
+  const heading = (key: "chart" | "hourByHour"): ReactNode => (
+    <Text role="heading" size="answer" style={styles.heading}>
+      {words.t(`forecast.${key}`)}
+    </Text>
+  );
+
+  return (
+    <>
+      <DayCards briefing={briefing} />
+      <DayPlans place={place} date={date} />
+      <View style={layout.gutters}>
+        {hasAny(hours) && hours.length > 1 && (
+          <>
+            {heading("chart")}
+            <DayChart hours={hours} />
+          </>
+        )}
+        {heading("hourByHour")}
+        <HourRows outlook={outlook} hours={hours} />
+      </View>
+      <Credit />
+    </>
   );
 }
 

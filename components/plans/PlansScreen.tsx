@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useApp, usePlans } from "@/stores/hooks";
 import { MAX_PLANS } from "@/stores/plan";
 
-import { StorageTrouble } from "../shell/Trouble";
+import { StorageTrouble } from "../shell/StorageTrouble";
 import { IconButton, MainButton } from "../ui/buttons";
 import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";

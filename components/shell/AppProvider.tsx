@@ -4,11 +4,11 @@ import { type ReactNode, useEffect, useState } from "react";
 import type { Services } from "@/services/services";
 import { createApp } from "@/stores/app";
 import { AppContext } from "@/stores/hooks";
-import { openApp, runApp } from "@/stores/lifecycle";
+import { openApp } from "@/stores/lifecycle";
 
 import { Appearance } from "./Appearance";
 import { loadFonts } from "./fonts";
-import { StorageTrouble } from "./Trouble";
+import { StorageTrouble } from "./StorageTrouble";
 
 type Props = { services: Services; children: ReactNode };
 
@@ -18,15 +18,11 @@ export function AppProvider({ services, children }: Props): ReactNode {
   const [stage, setStage] = useState<"opening" | "open" | "unreadable">("opening");
 
   useEffect(() => {
-    if (stage === "opening") {
-      Promise.all([openApp(app), loadFonts()]).then(
-        () => setStage("open"),
-        () => setStage("unreadable"),
-      );
-      return undefined;
-    }
-    SplashScreen.hide();
-    return stage === "open" ? runApp(app) : undefined;
+    if (stage !== "opening") return SplashScreen.hide();
+    Promise.all([openApp(app), loadFonts()]).then(
+      () => setStage("open"),
+      () => setStage("unreadable"),
+    );
   }, [app, stage]);
 
   if (stage === "opening") return null;

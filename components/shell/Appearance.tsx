@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { translatorFor } from "@/language/translator";
-import { useApp, useSetting, useStatus } from "@/stores/hooks";
+import { useApp, useSetting } from "@/stores/hooks";
 import { styleOf } from "@/stores/settings";
 
 import { LookContext } from "../ui/look";
@@ -16,10 +16,9 @@ import { fontFamilyFor } from "./fonts";
 
 /** Hands the language, the units and the theme down from the settings. */
 export function Appearance({ children }: { children: ReactNode }): ReactNode {
-  const phone = useStatus((status) => status.phone);
   const style = useStore(
     useApp().settings,
-    useShallow(({ value }) => styleOf(value, phone)),
+    useShallow(({ value }) => styleOf(value)),
   );
   const { language } = style;
 

@@ -18,7 +18,9 @@ const TABS = [
 ] as const;
 
 export function TabShell(): ReactNode {
-  const { NavigationContent } = useTabsWithTriggers({ triggers: [...TABS] });
+  const { NavigationContent } = useTabsWithTriggers({
+    triggers: [...TABS],
+  });
   const { bottom } = useSafeAreaInsets();
   const { line } = usePalette();
   return (

@@ -34,16 +34,3 @@ export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
     </EmptyState>
   );
 }
-
-export function StorageTrouble({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="error-outline"
-      title={t("trouble.unreadable")}
-      hint={t("trouble.unreadableHint")}
-    >
-      <MainButton label={t("action.retry")} onPress={onRetry} />
-    </EmptyState>
-  );
-}

@@ -8,17 +8,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./buttons";
 import { usePalette } from "./look";
 import { Text } from "./Text";
-import { PALETTES, TOUCH_SIZE } from "./theme";
+import { BAR_HEIGHT, statusBarOn, TOUCH_SIZE } from "./theme";
 
 export type HeaderProps = { title: ReactNode; onBack?: () => void; action?: ReactNode };
 
 export function Header({ title, onBack, action }: HeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { page, ink } = usePalette();
+  const palette = usePalette();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { backgroundColor: page, paddingTop: top + 6 }]}>
-      {useIsFocused() && <StatusBar style={ink === PALETTES.dark.ink ? "light" : "dark"} />}
+    <View style={[styles.bar, { backgroundColor: palette.page, paddingTop: top }]}>
+      {useIsFocused() && <StatusBar style={statusBarOn(palette)} />}
       <View style={styles.side}>
         {onBack && (
           <IconButton icon="arrow-back-ios-new" label={t("action.back")} onPress={onBack} />
@@ -39,8 +39,8 @@ export function Header({ title, onBack, action }: HeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: 10, paddingBottom: 2 },
-  side: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: 10 },
+  side: { width: TOUCH_SIZE, minHeight: BAR_HEIGHT, justifyContent: "center" },
   title: { flex: 1, alignItems: "center" },
   text: { alignSelf: "stretch" },
 });

@@ -10,6 +10,7 @@ import { layout } from "./layout";
 import { Tinted, usePalette } from "./look";
 import { NoticeBar } from "./NoticeBar";
 import { CONDITION_COLOURS, GUTTER } from "./theme";
+import { WhileShown } from "./WhileShown";
 
 /** True above the tab bar, which keeps clear of the home bar itself. */
 export const AboveTabs = createContext(false);
@@ -31,7 +32,9 @@ export function Screen({ condition, footer, children, ...header }: Props): React
         <Tinted palette={condition && CONDITION_COLOURS[condition]}>
           <Header {...header} />
         </Tinted>
-        <View style={layout.fill}>{children}</View>
+        <View style={layout.fill}>
+          <WhileShown>{children}</WhileShown>
+        </View>
         <NoticeBar />
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -47,6 +47,10 @@ export const CONDITION_COLOURS = {
   fog: gradient("#EEEEEC", "#D0D2D3", "#161718"),
 } satisfies Record<Condition, Palette>;
 
+export function statusBarOn({ ink }: Palette): "light" | "dark" {
+  return ink === PALETTES.dark.ink ? "light" : "dark";
+}
+
 export const TEXT_SIZES = {
   temperature: 80,
   verdict: 32,
@@ -60,6 +64,8 @@ export const TEXT_SIZES = {
 
 export const GUTTER = { weather: 24, choices: 36 } as const;
 export const TOUCH_SIZE = 48;
+/** A row of controls with its padding. */
+export const BAR_HEIGHT = 56;
 export const PHONE_WIDTH = 480;
 
 export const TYPEFACE = "PublicSans_400Regular";

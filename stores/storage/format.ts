@@ -44,18 +44,21 @@ export function decodeList<T extends { id: string }>(
 /** Field by field, with the default for each one that is missing or damaged. */
 export function decodeFields<T extends object>(
   fields: { [K in keyof T]: v.GenericSchema<unknown, T[K]> },
-  defaults: T,
+  defaults: () => T,
   text: string | null,
 ): Salvage<T> {
   const stored = decode(v.record(v.string(), v.unknown()), text);
-  const value = { ...defaults };
-  let isDamaged = text !== null && !stored;
-  for (const key of Object.keys(fields) as (keyof T & string)[]) {
+  const keys = Object.keys(fields) as (keyof T & string)[];
+  const sound: Partial<T> = {};
+  for (const key of keys) {
     const field = valid(fields[key], stored?.[key]);
-    if (field !== undefined) value[key] = field;
-    else if (stored && key in stored) isDamaged = true;
+    if (field !== undefined) sound[key] = field;
   }
-  return { value, isDamaged };
+  const unsound = keys.filter((key) => !(key in sound));
+  return {
+    value: unsound.length > 0 ? { ...defaults(), ...sound } : (sound as T),
+    isDamaged: stored ? unsound.some((key) => key in stored) : text !== null,
+  };
 }
 
 function valid<T>(schema: v.GenericSchema<unknown, T>, data: unknown): T | undefined {

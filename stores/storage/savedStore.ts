@@ -14,6 +14,7 @@ export type SavedStore<T> = StoreApi<{ value: T; status: "unread" | "ready" | "u
 
 type Options<T> = {
   key: string;
+  initial: T;
   /** `isPartial` leaves out something sound, which is copied aside like damage but not reported. */
   read: (text: string | null) => Salvage<T> & { isPartial?: boolean };
   onDamage: () => void;
@@ -21,10 +22,10 @@ type Options<T> = {
 
 export function createSavedStore<T extends object>(
   { storage, now }: Pick<Services, "storage" | "now">,
-  { key, read, onDamage }: Options<T>,
+  { key, initial, read, onDamage }: Options<T>,
 ): SavedStore<T> {
   const store: StoreApi<ReturnType<SavedStore<T>["getState"]>> = createStore(() => ({
-    value: read(null).value,
+    value: initial,
     status: "unread",
   }));
   let loading: Promise<void> | undefined;
@@ -45,7 +46,7 @@ export function createSavedStore<T extends object>(
   function load(): Promise<void> {
     loading ??= readKey().catch((error: unknown) => {
       loading = undefined;
-      store.setState({ status: "unreadable" });
+      store.setState({ value: read(null).value, status: "unreadable" });
       throw error;
     });
     return loading;
