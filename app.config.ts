@@ -66,6 +66,7 @@ const config: ExpoConfig = {
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",
       "VIBRATE",
+      "ACCESS_WIFI_STATE",
     ].map((name) => `android.permission.${name}`),
     permissions: ["android.permission.ACCESS_NETWORK_STATE"],
     adaptiveIcon: {

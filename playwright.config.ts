@@ -3,7 +3,8 @@ import { defineConfig } from "@playwright/test";
 import { launchOptions } from "./scripts/chromium";
 
 export default defineConfig({
-  testDir: "test/browser",
+  testDir: "test",
+  testMatch: "{browser,build}/*.spec.ts",
   fullyParallel: true,
   forbidOnly: true,
   timeout: 60_000,

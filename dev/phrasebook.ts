@@ -7,6 +7,8 @@ import { PACKS } from "@/language/packs";
 import type { TextKey } from "@/language/table";
 import { wordsFor } from "@/language/words";
 
+import { entriesOf } from "./tableEntries";
+
 const TODAY = "2027-05-03";
 const SHAPES: Timing["shape"][] = ["span", "around", "until", "after", "onAndOff"];
 const SAMPLES: Params[] = [
@@ -22,14 +24,6 @@ const SAMPLES: Params[] = [
     count: 45000,
   },
 ];
-
-function entriesOf(node: object, prefix = ""): [TextKey, string][] {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === "string"
-      ? [[(prefix + key) as TextKey, value]]
-      : entriesOf(value, `${prefix}${key}.`),
-  );
-}
 
 function samplesFor(key: TextKey, template: string): Params[] {
   const isNight = key.startsWith("verdict.night");

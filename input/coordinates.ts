@@ -5,8 +5,8 @@ import { withWesternDigits } from "./text";
 export type CoordinateFault = "badLatitude" | "badLongitude" | "badMinutes" | "unclear";
 
 const DECIMAL = String.raw`-?\d+(?:\.\d+)?`;
-/** geo: links and map links. A pin (q=) wins over the centre of the map. */
-const LINKS = [String.raw`[?&](?:q|ll|query)=`, "^geo:", "/@"].map(
+/** geo: links and map links. A pin (q=) wins over the map's centre, and "0,0?" is no centre. */
+const LINKS = [String.raw`[?&](?:q|ll|query)=`, "^geo:(?!0,0[?])", "/@"].map(
   (lead) => new RegExp(`${lead} ?(${DECIMAL})(?:,|%2C)[ +]?(${DECIMAL})`, "i"),
 );
 

@@ -34,10 +34,11 @@ type Setting = {
 
 export function wordsFor(style: Style, { today, spoken = false }: Setting): Words {
   const t = translatorFor(style.language).t as Translate;
-  const { clock, table } = PACKS[style.language]();
+  const { clock } = PACKS[style.language]();
   const clockStyle = { twelveHour: style.twelveHour, spoken };
   const exact = clockTimes(clock, clockStyle);
-  const decimalMark = style.decimalMark ?? table.grammar.decimalMark;
+  const decimalMark = style.decimalMark ?? t("grammar.decimalMark");
+  const fullStop = t("grammar.fullStop");
   const figures = figuresIn(t, { ...style, decimalMark }, spoken);
   const inflectDay = (date: IsoDate) => (form: DayForm) => dayWords(t, date, form, today);
 
@@ -63,8 +64,7 @@ export function wordsFor(style: Style, { today, spoken = false }: Setting): Word
   }
 
   const say = ({ textKey, params }: Phrase): string => capitalised(t(textKey, valuesOf(params)));
-  const ended = (text: string): string =>
-    /[.।?…]$/.test(text) ? text : text + table.grammar.fullStop;
+  const ended = (text: string): string => (/[.।?…]$/.test(text) ? text : text + fullStop);
 
   return {
     ...figures,

@@ -1,7 +1,8 @@
 import { getLocales } from "expo-localization";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 
-import { highest } from "@/advice/lists";
+import { hasAny, highest } from "@/advice/lists";
 import { type Language, languageOf } from "@/language/languages";
 
 import { pause, within } from "./deadline";
@@ -19,8 +20,11 @@ export async function readAloud({
   signal,
 }: Reading): Promise<ReadingOutcome> {
   signal.addEventListener("abort", () => void silence());
-  const voice = await findVoice(language);
+  const voices = await listVoices();
   if (signal.aborted) return "done";
+  // A browser with no voices never answers. A phone that never answers has a stuck engine.
+  if (!voices && Platform.OS !== "web") return "failed";
+  const voice = bestVoice(voices ?? [], language);
   if (!voice) return "noVoice";
 
   // Utterances queue behind whatever is still being said.
@@ -41,8 +45,8 @@ export async function readAloud({
 
 const silence = (): Promise<void> => within(RETRY_MS, Speech.stop());
 
-async function findVoice(language: Language): Promise<Speech.Voice | undefined> {
-  const voices = (await listVoices()).filter((voice) => languageOf(voice.language) === language);
+function bestVoice(all: Speech.Voice[], language: Language): Speech.Voice | undefined {
+  const voices = all.filter((voice) => languageOf(voice.language) === language);
   const accents = [...getLocales().map((locale) => locale.languageTag), "pt-BR"];
   // A voice that runs on a server is silent offline.
   const isOnDevice = (voice: Partial<Speech.WebVoice>): boolean =>
@@ -54,17 +58,17 @@ async function findVoice(language: Language): Promise<Speech.Voice | undefined> 
 }
 
 /** While the engine starts, its list of voices can be empty, throw, or never come. */
-async function listVoices(): Promise<Speech.Voice[]> {
-  let found: Speech.Voice[] = [];
-  for (let waited = 0; waited < VOICE_LIST_MS && found.length === 0; waited += RETRY_MS) {
-    const wait = pause(RETRY_MS);
-    const answer = Speech.getAvailableVoicesAsync().then(
-      (voices) => (voices.length > 0 ? void (found = voices) : wait),
-      () => wait,
+async function listVoices(): Promise<Speech.Voice[] | undefined> {
+  const answers: Speech.Voice[][] = [];
+  for (let waited = 0; waited < VOICE_LIST_MS && !answers.some(hasAny); waited += RETRY_MS) {
+    const retry = pause(RETRY_MS);
+    await within(
+      RETRY_MS,
+      Speech.getAvailableVoicesAsync().then((voices) => answers.push(voices)),
     );
-    await Promise.race([answer, wait]);
+    if (!answers.some(hasAny)) await retry;
   }
-  return found;
+  return answers.find(hasAny) ?? answers[0];
 }
 
 /** False if the engine failed, which it can do without calling back. */

@@ -24,11 +24,17 @@ export type Verdict = {
   chance: number;
 };
 
+const SPEAKS_OF_RAIN = /storm|freezingRain|snow/;
+const HINTS_AT_RAIN = /drizzle|smallChance/;
+
 export function verdictFor(outlook: Outlook, date: IsoDate, mode: Mode): Verdict {
   const period = periodOf(outlook, date, mode);
   const { hours, rainy, isDistant } = period;
-  const condition = conditionOf(hours, [...rainy, ...hours.filter(({ code }) => isIceCode(code))]);
-  const [headline, ...notes] = sentencesOf(period, condition);
+  const byCodes = conditionOf(hours, [...rainy, ...hours.filter(({ code }) => isIceCode(code))]);
+  const [headline, ...notes] = sentencesOf(period, byCodes);
+  // Even a little rain is never announced on yellow.
+  const condition =
+    byCodes === "clear" && HINTS_AT_RAIN.test(headline.textKey) ? "cloudy" : byCodes;
   const blur = ({ textKey, params }: Phrase): Phrase => ({
     textKey,
     params: { ...params, rough: isDistant },
@@ -43,8 +49,6 @@ export function verdictFor(outlook: Outlook, date: IsoDate, mode: Mode): Verdict
     chance: highest(hours, (hour) => hour.chance)?.chance ?? NaN,
   };
 }
-
-const SPEAKS_OF_RAIN = /storm|freezingRain|snow/;
 
 function sentencesOf(period: Period, condition: Condition): NonEmpty<Phrase> {
   const hazard = hazardOf(period);

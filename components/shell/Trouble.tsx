@@ -22,7 +22,12 @@ export function NotFound({ what = "notFound" }: { what?: "notFound" | "noDay" })
 export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="error-outline" title={t("trouble.crashed")} hint={t("trouble.crashedHint")}>
+    <EmptyState
+      testID="crashed"
+      icon="error-outline"
+      title={t("trouble.crashed")}
+      hint={t("trouble.crashedHint")}
+    >
       <MainButton
         label={t("action.goHome")}
         onPress={() => {

@@ -5,12 +5,18 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { GUTTER } from "./theme";
 
-type Props = { icon: IconName; title: string; hint?: string; children?: ReactNode };
+type Props = {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  testID?: string;
+  children?: ReactNode;
+};
 
 /** A whole screen that says one thing, and what to do about it. */
-export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+export function EmptyState({ icon, title, hint, testID, children }: Props): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView testID={testID} contentContainerStyle={styles.page}>
       <View style={styles.icon}>
         <Icon name={icon} size={56} />
       </View>

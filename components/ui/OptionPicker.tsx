@@ -1,5 +1,5 @@
 import { Picker, type PickerProps } from "@react-native-picker/picker";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 
 import type { ChoiceProps } from "./Choices";
 
@@ -9,10 +9,7 @@ export function chosenLabel<T>({ options, value }: ChoiceProps<T>): string {
   return options.find((option) => option.value === value)?.label ?? "";
 }
 
-type Props<T> = PickerRowProps<T> &
-  Pick<PickerProps, "style" | "itemStyle" | "onFocus" | "onBlur" | "prompt"> & {
-    ref?: Ref<Picker<T>>;
-  };
+type Props<T> = PickerRowProps<T> & Pick<PickerProps, "style" | "itemStyle" | "onFocus" | "onBlur">;
 
 /** The platform's own picker. Each PickerRow shows it in its platform's way. */
 export function OptionPicker<T extends string>({

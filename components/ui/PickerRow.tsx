@@ -1,29 +1,42 @@
-import type { Picker } from "@react-native-picker/picker";
-import { type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
+import { usePalette } from "./look";
 import { chosenLabel, OptionPicker, type PickerRowProps } from "./OptionPicker";
-import { ValueRow } from "./ValueRow";
+import { TEXT_SIZES } from "./theme";
+import { LabelledValue } from "./ValueRow";
 
-/** On Android, the row opens the dialog of a picker that is itself unseen. */
-export function PickerRow<T extends string>({ testID, ...choice }: PickerRowProps<T>): ReactNode {
-  const picker = useRef<Picker<T>>(null);
+/**
+ * A see-through picker lies over the row and takes its taps and keys.
+ * Opening one with `focus()` would rest on Android's legacy view manager commands.
+ */
+export function PickerRow<T extends string>(props: PickerRowProps<T>): ReactNode {
+  const { ink } = usePalette();
+  const [hasFocus, setFocus] = useState(false);
   return (
-    <View>
-      <ValueRow
-        icon="expand-more"
-        testID={testID}
-        label={choice.label}
-        value={chosenLabel(choice)}
-        onPress={() => picker.current?.focus()}
-      />
-      <View aria-hidden style={styles.unseen}>
-        <OptionPicker {...choice} ref={picker} prompt={choice.label} />
+    <View style={hasFocus && [styles.focused, { outlineColor: ink }]}>
+      <View aria-hidden>
+        <LabelledValue icon="expand-more" label={props.label} value={chosenLabel(props)} />
       </View>
+      <OptionPicker
+        {...props}
+        style={styles.select}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  unseen: { position: "absolute", inset: 0, opacity: 0, pointerEvents: "none" },
+  select: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    // TalkBack skips a view that is wholly transparent.
+    opacity: Platform.OS === "android" ? 0.01 : 0,
+    cursor: "pointer",
+    fontSize: TEXT_SIZES.body,
+  },
+  focused: { outlineWidth: 1, outlineStyle: "solid", outlineOffset: 4 },
 });

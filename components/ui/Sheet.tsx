@@ -2,7 +2,12 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -13,7 +18,6 @@ import { Touch } from "./Touch";
 const RISE = 120;
 const CLOSING_DRAG = 80;
 const CLOSING_SPEED = 800;
-// Reanimated skips a timing when the phone asks for reduced motion.
 const SETTLE = { duration: 160 };
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
@@ -24,7 +28,7 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
   const { page, ink } = usePalette();
   const { bottom } = useSafeAreaInsets();
 
-  const drop = useSharedValue(RISE);
+  const drop = useSharedValue(useReducedMotion() ? 0 : RISE);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const drag = Gesture.Pan()
@@ -45,6 +49,7 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
       <GestureHandlerRootView style={styles.shade}>
         <Touch label={t("action.close")} onPress={onClose} style={styles.outside} />
         <Animated.View
+          testID="sheet"
           style={[
             styles.sheet,
             { backgroundColor: page, borderColor: ink, paddingBottom: bottom + 12 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -21,15 +22,26 @@ export type TouchProps = Omit<PressableProps, "style" | "onPress" | "aria-label"
 /** Every control is one of these, so none lacks a name, a role, a haptic or room for a thumb. */
 export function Touch({ label, onPress, style, role = "button", ...props }: TouchProps): ReactNode {
   const { services } = useApp();
+
+  function press(): void {
+    services.tick();
+    onPress();
+  }
+
+  // react-native-web gives the space bar to buttons only.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    press();
+  }
+
   return (
     <Pressable
       {...props}
       role={role}
       aria-label={label}
-      onPress={() => {
-        services.tick();
-        onPress();
-      }}
+      onPress={press}
+      {...(Platform.OS === "web" && (role === "radio" || role === "tab") && { onKeyDown })}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

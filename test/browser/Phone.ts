@@ -46,10 +46,6 @@ export class Phone {
     return this.answer(route, buildReply(weather, this.now, townAsked(url).timezone), url);
   }
 
-  get forecastRequests() {
-    return this.requests.filter((url) => !isSearch(url));
-  }
-
   /** Starts the app afresh. With `stored`, that replaces all that it has saved. */
   async open(stored?: Record<string, string>, path = "/") {
     await this.page.goto(`${this.origin}/blank`);

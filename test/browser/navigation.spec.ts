@@ -1,0 +1,41 @@
+import { savedAs } from "../support/records";
+import { during, forecastOf } from "../support/weather";
+import { expect, test } from "./test";
+
+for (const path of [
+  "/nowhere",
+  "/day/2027-02-30",
+  "/day/2027-05-02",
+  "/places/gone",
+  "/places/gone/open",
+  "/places/lisbon/crops/7",
+  "/plans/gone",
+]) {
+  test(`a link to ${path} lands on a way home`, async ({ phone }) => {
+    await phone.open(savedAs({ forecasts: [forecastOf()] }), path);
+    await phone.press("Go to Home");
+    await expect(phone.get("verdict")).toBeVisible();
+  });
+}
+
+test("a swipe shows tomorrow, and a Week row its day", async ({ phone, page }) => {
+  await phone.open(
+    savedAs({ forecasts: [forecastOf(during(0, 24, { chance: 90, temp: 12 }, 1))] }),
+  );
+  await phone.get("advice-umbrella").waitFor();
+  await phone.get("day-pager").hover();
+  await page.mouse.wheel(390, 0);
+  await expect(phone.get("day-tomorrow")).toHaveAttribute("aria-selected", "true");
+  await expect(phone.get("advice-umbrella")).toContainText("Take an umbrella");
+  await phone.tap("tab-week", "tab-home");
+  await expect(phone.get("verdict")).toHaveText("Rain likely most of the day");
+  await expect(phone.get("verdict")).toBeInViewport({ ratio: 0.9 });
+
+  await phone.tap("tab-week");
+  await phone.get("day-row").nth(1).click();
+  await expect(page.getByRole("heading", { name: "Tuesday 4 May" })).toBeVisible();
+  await expect(phone.get("hour-row")).toHaveCount(24);
+  await expect(phone.get("hour-row").nth(13)).toHaveAccessibleName(
+    /^At 1 pm\. Clear\. 12 degrees, chance of rain 90 per cent\./,
+  );
+});
