@@ -1,11 +1,14 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useLayoutEffect } from "react";
+import { enableFreeze } from "react-native-screens";
 import { useStore } from "zustand";
 
 import { Crashed } from "@/components/shell/Trouble";
 import { usePalette } from "@/components/ui/look";
 import { useApp, useSetting } from "@/stores/hooks";
 import { runApp } from "@/stores/lifecycle";
+
+enableFreeze();
 
 export const unstable_settings = { screenErrorBoundary: Crashed };
 
@@ -22,9 +25,7 @@ export default function AppStack(): ReactNode {
   const contentStyle = { backgroundColor: usePalette().page };
 
   return (
-    <Stack
-      screenOptions={{ headerShown: false, animation: "none", freezeOnBlur: true, contentStyle }}
-    >
+    <Stack screenOptions={{ headerShown: false, animation: "none", contentStyle }}>
       <Stack.Protected guard={isNewUser}>
         <Stack.Screen name="welcome/index" />
         <Stack.Screen name="welcome/location" />

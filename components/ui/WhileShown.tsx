@@ -1,4 +1,4 @@
 import { Fragment } from "react";
 
-/** On a phone, the navigators' `freezeOnBlur` already rests a hidden screen. */
+/** On a phone, `enableFreeze` in the root layout already rests a hidden screen. */
 export const WhileShown = Fragment;

@@ -1,7 +1,11 @@
 import { useIsFocused } from "expo-router";
-import { Activity, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { Freeze } from "react-freeze";
 
-/** Rests a hidden screen. There every row measures zero, and a FlashList would mount them all. */
+/**
+ * Rests a hidden screen. There every row measures zero, and a FlashList would mount them all.
+ * Not React's Activity: under that, FlashList crashes when its data shrinks.
+ */
 export function WhileShown({ children }: { children: ReactNode }): ReactNode {
-  return <Activity mode={useIsFocused() ? "visible" : "hidden"}>{children}</Activity>;
+  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
 }

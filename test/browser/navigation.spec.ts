@@ -1,5 +1,5 @@
 import { savedAs } from "../support/records";
-import { during, forecastOf } from "../support/weather";
+import { at, during, forecastOf } from "../support/weather";
 import { expect, test } from "./test";
 
 for (const path of [
@@ -38,4 +38,16 @@ test("a swipe shows tomorrow, and a Week row its day", async ({ phone, page }) =
   await expect(phone.get("hour-row").nth(13)).toHaveAccessibleName(
     /^At 1 pm\. Clear\. 12 degrees, chance of rain 90 per cent\./,
   );
+});
+
+test("lists that shrink while they are hidden come back whole", async ({ phone }) => {
+  await phone.setOnline(false);
+  await phone.open(savedAs({ forecasts: [forecastOf()] }));
+  await phone.get("advice-umbrella").waitFor();
+  await phone.tap("tab-week", "tab-settings");
+  await phone.resumeAt(at(20, 6));
+  await phone.tap("tab-week");
+  await expect(phone.get("day-row")).toHaveCount(1);
+  await phone.tap("tab-home");
+  await expect(phone.get("hour")).toHaveCount(4);
 });

@@ -1,7 +1,7 @@
 import { LANGUAGES } from "@/language/languages";
 import { PACKS } from "@/language/packs";
-
 import { entriesOf } from "@/dev/tableEntries";
+
 import { keysInUse } from "./keysInUse";
 
 const tableOf = (language) => Object.fromEntries(entriesOf(PACKS[language]().table));
