@@ -26,11 +26,15 @@ export function AdviceRow({ picture, label, answer, level, children }: Props): R
         <Picture of={picture} />
       </View>
       <View style={styles.text}>
-        <Caption>{label}</Caption>
-        <Text size="answer">{answer}</Text>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            <Caption>{label}</Caption>
+            <Text size="answer">{answer}</Text>
+          </View>
+          <View style={[styles.side, styles.mark]}>{level && <LevelMark level={level} />}</View>
+        </View>
         {children}
       </View>
-      <View style={styles.side}>{level && <LevelMark level={level} />}</View>
     </View>
   );
 }
@@ -39,5 +43,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   side: { paddingTop: 19 },
   picture: { width: TEXT_INDENT },
-  text: { flex: 1, gap: 2, paddingRight: 10 },
+  mark: { paddingLeft: 8 },
+  text: { flex: 1, gap: 2 },
 });

@@ -30,7 +30,7 @@ export function BetterTimes({ slot, rating: { offers, today }, move }: Props): R
   return (
     <View style={styles.offers}>
       {offers.length === 0 && (
-        <Caption tone="ink" style={styles.none}>
+        <Caption tone="ink" style={styles.offer}>
           {words.t("plans.noBetterTime")}
         </Caption>
       )}
@@ -40,6 +40,7 @@ export function BetterTimes({ slot, rating: { offers, today }, move }: Props): R
           <LinkButton
             key={offer.date}
             testID="better-time"
+            style={styles.offer}
             text={words.say(moveTo)}
             label={aloud.say(moveTo)}
             onPress={() => accept(offer).catch(notices.reportFailedSave)}
@@ -52,5 +53,5 @@ export function BetterTimes({ slot, rating: { offers, today }, move }: Props): R
 
 const styles = StyleSheet.create({
   offers: { paddingLeft: TEXT_INDENT },
-  none: { paddingTop: 6 },
+  offer: { paddingVertical: 8 },
 });

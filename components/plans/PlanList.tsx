@@ -80,9 +80,11 @@ function underDates(entries: Entry[]): Row[] {
 function DateHeading({ plan: { date }, today }: Entry): ReactNode {
   const { words } = useWords(today);
   const isNear = [0, 1].includes(daysBetween(today, date));
+  // The date has the weekday that Hindi adds to "tomorrow" in brackets.
+  const [nearName] = words.day(date).split(" (");
   return (
     <Text role="heading" style={[layout.gutters, styles.heading]}>
-      {capitalised(isNear ? `${words.day(date)}, ${words.date(date)}` : words.date(date))}
+      {capitalised(isNear ? `${nearName}, ${words.date(date)}` : words.date(date))}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Phrase } from "@/advice/advice";
 import type { NonEmpty } from "@/advice/lists";
@@ -8,11 +8,12 @@ import { lineOf } from "@/language/passages";
 
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
+import { PHONE_WIDTH } from "../ui/theme";
 import { useWords } from "../ui/useWords";
 import { ReadingMark } from "./ReadingMark";
 
-/** At full size, a longer one would push the advice off a small screen. */
-const LONG_HEADLINE = 44;
+/** Past two lines at full size, a headline would push the advice off a small screen. */
+const LETTER_WIDTH = 18;
 
 type Props = { phrases: NonEmpty<Phrase>; today: IsoDate; testID?: string };
 
@@ -21,6 +22,8 @@ export function Headline({ phrases, today, testID }: Props): ReactNode {
   const { words, aloud } = useWords(today);
   const [first, ...notes] = phrases;
   const text = words.say(first);
+  const isLong =
+    text.length * LETTER_WIDTH > 2 * Math.min(useWindowDimensions().width, PHONE_WIDTH);
   return (
     <View
       testID={testID}
@@ -30,7 +33,7 @@ export function Headline({ phrases, today, testID }: Props): ReactNode {
       style={[layout.gutters, styles.lines]}
     >
       <ReadingMark topic="headline" />
-      <Text size={text.length > LONG_HEADLINE ? "choice" : "verdict"} centred>
+      <Text size={isLong ? "choice" : "verdict"} centred>
         {text}
       </Text>
       {notes.length > 0 && (

@@ -1,5 +1,3 @@
-import { addDays } from "@/forecast/calendar";
-
 import { household } from "../support/household";
 import { aFarm, aPlace, aPlan, savedAs } from "../support/records";
 import { always, at, during, forecastOf, TODAY } from "../support/weather";

@@ -1,5 +1,5 @@
 // For a longer walk: WALK_SEED=7 WALK_STEPS=3000 npx playwright test randomWalk
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { townAsked } from "@/dev/weather/sampleReply";
 import { sampleWeather } from "@/dev/weather/sampleWeather";

@@ -1,6 +1,6 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
-import { MODES, phrase } from "@/advice/advice";
+import { MODES } from "@/advice/advice";
 import { cardsFor } from "@/advice/cards";
 import { verdictFor } from "@/advice/verdict/verdict";
 import { weekAhead } from "@/advice/weekAhead";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { areaText, readArea } from "@/input/area";
 import { readCoordinates } from "@/input/coordinates";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { betterTimes } from "@/advice/plans/betterTimes";
 import { PLAN_KINDS, planFit } from "@/advice/plans/planFit";
