@@ -1,4 +1,4 @@
-import { isIceCode, isSnowCode, isStormCode } from "@/forecast/codes";
+import { isIceCode, isRainCode, isSnowCode, isStormCode } from "@/forecast/codes";
 import type { Hour } from "@/forecast/timeline";
 
 import type { HourMark } from "./advice";
@@ -18,6 +18,9 @@ export const isShowery = (hour: Hour): boolean => !isWet(hour) && (hasRain(hour)
 /** Known to be neither wet nor showery. */
 export const isDry = (hour: Hour): boolean =>
   hour.chance < WET_CHANCE && hour.rainMm < MEASURABLE_MM && hour.code >= 0 && !isStormy(hour);
+
+/** Dry by the rules, yet not to be called "no rain". */
+export const mayDrip = (hour: Hour): boolean => hour.chance >= SOME_CHANCE || isRainCode(hour.code);
 
 /** The rain that is known, rounded so that sums of tenths land exactly on a threshold. */
 export function totalRain(hours: Hour[]): number {

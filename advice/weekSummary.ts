@@ -2,8 +2,8 @@ import type { Outlook } from "@/forecast/outlook";
 import type { Hour } from "@/forecast/timeline";
 
 import { type Phrase, phrase } from "./advice";
-import { daysFrom } from "./hours";
-import { hasAny, lastOf, type NonEmpty, runsOf } from "./lists";
+import { daysFrom, remaining } from "./hours";
+import { firstFound, hasAny, lastOf, type NonEmpty, runsOf } from "./lists";
 import {
   feelsFreezing,
   feelsHot,
@@ -11,7 +11,7 @@ import {
   isDangerouslyCold,
   isDangerouslyHot,
 } from "./obstacles";
-import { fallsAsSnow, isDry, isShowery, isStormy } from "./rain";
+import { fallsAsSnow, isDry, isShowery, isStormy, isWet } from "./rain";
 import { type Period, periodOf } from "./verdict/period";
 
 type WeekDay = Period & { date: string };
@@ -25,23 +25,20 @@ const WARNINGS = [
 
 /** One sentence on the days ahead, and the worst thing in them. */
 export function weekSummary(outlook: Outlook): NonEmpty<Phrase> {
-  const ahead = daysFrom(outlook, outlook.today).map(({ date }) => ({
+  const days = daysFrom(outlook, outlook.today).map(({ date }) => ({
     date,
     ...periodOf(outlook, date, "city"),
   }));
-  if (ahead.length < 2) return [phrase("week.ends", { day: outlook.dates.at(-1) })];
+  if (days.length < 2) return [phrase("week.ends", { day: outlook.dates.at(-1) })];
 
-  const gap = ahead.findIndex((day) => !isKnown(day));
-  const days = gap < 0 ? ahead : ahead.slice(0, gap);
-  if (days.length < 2) return [phrase("unknown.missing")];
-
+  const withNights = remaining(outlook, outlook.hours);
   const wet = days.filter(isWetDay);
-  const hours = days.flatMap((day) => day.hours);
-  const notes = WARNINGS.flatMap(({ name, applies }) => {
-    const hour = hours.find(applies);
-    return hour ? [phrase(`week.watch.${name}`, { day: hour.date })] : [];
+  const headline = hasAny(wet) ? wetWeek(days, wet) : dryWeek(days, withNights);
+  const warning = firstFound([...WARNINGS], ({ name, applies }) => {
+    const hour = withNights.find(applies);
+    return hour && phrase(`week.watch.${name}`, { day: hour.date });
   });
-  return [hasAny(wet) ? wetWeek(days, wet) : dryWeek(days), ...notes.slice(0, 1)];
+  return warning ? [headline, warning] : [headline];
 }
 
 const isWetDay = (day: WeekDay): boolean => day.rainy.length > 0;
@@ -53,6 +50,8 @@ function wetWeek(days: WeekDay[], wet: NonEmpty<WeekDay>): Phrase {
   const params = { day: wet[0].date, lastDay: lastOf(wet).date };
   const isOneSpell = runsOf(days, isWetDay).length === 1;
 
+  // The other shapes call the remaining days dry.
+  if (!days.every(isKnown)) return phrase(`week.${fall}.someDays`, params);
   if (wet.length === 1) return phrase(`week.${fall}.oneDay`, params);
   if (wet.length === days.length) return phrase(`week.${fall}.mostDays`);
   if (isOneSpell && wet[0] === days[0]) return phrase(`week.${fall}.until`, params);
@@ -64,12 +63,13 @@ function wetWeek(days: WeekDay[], wet: NonEmpty<WeekDay>): Phrase {
   );
 }
 
-function dryWeek(days: WeekDay[]): Phrase {
-  const hours = days.flatMap((day) => day.hours);
+function dryWeek(days: WeekDay[], withNights: Hour[]): Phrase {
   const mostDays = (test: (hour: Hour) => boolean): boolean =>
     days.filter((day) => day.hours.some(test)).length * 2 > days.length;
 
-  if (hours.some(isShowery)) return phrase("week.fewShowers");
+  if (!days.every(isKnown)) return phrase("week.gaps");
+  if (withNights.some((hour) => isWet(hour) || hour.rainMm >= 1)) return phrase("week.wetNights");
+  if (withNights.some(isShowery)) return phrase("week.fewShowers");
   if (mostDays(feelsHot)) return phrase("week.hotAndDry");
   return phrase(mostDays(feelsFreezing) ? "week.coldAndDry" : "week.dry");
 }

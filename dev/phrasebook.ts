@@ -75,6 +75,8 @@ for (const [textKey, template] of entriesOf(PACKS[language]().table)) {
     console.log(`${textKey}: ${template}`);
     continue;
   }
+  // The plural key's samples include a count of one.
+  if (textKey.endsWith("_one")) continue;
   const phrases = samplesFor(textKey, template).map((sample) => ({
     textKey,
     params: { ...common, ...sample },

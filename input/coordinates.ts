@@ -6,9 +6,11 @@ export type CoordinateFault = "badLatitude" | "badLongitude" | "badMinutes" | "u
 
 const DECIMAL = String.raw`-?\d+(?:\.\d+)?`;
 /** geo: links and map links. A pin (q=) wins over the map's centre, and "0,0?" is no centre. */
-const LINKS = [String.raw`[?&](?:q|ll|query)=`, "^geo:(?!0,0[?])", "/@"].map(
-  (lead) => new RegExp(`${lead} ?(${DECIMAL})(?:,|%2C)[ +]?(${DECIMAL})`, "i"),
+const LINKS = ["!3d", "/place/", "[?&](?:q|ll|query)=", "^geo:(?!0,0[?])", "/@"].map(
+  (lead) => new RegExp(`${lead} ?(${DECIMAL})(?:,|%2C|!4d)[ +]?(${DECIMAL})`, "i"),
 );
+/** A link that was written with decimal commas. */
+const FOUR_NUMBERS = /[:=@/]-?\d+,\d+,[ +]?-?\d+,\d+/;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** O is west in Spanish, Portuguese and French, and L is east in Portuguese. */
@@ -24,8 +26,9 @@ type Angle = { degrees: number; axis?: "north" | "east"; hasBadMinutes: boolean 
 /** Reads coordinates as people paste them. Undefined if the text is a name or a postcode. */
 export function readCoordinates(typed: string): Position | CoordinateFault | undefined {
   const link = LINKS.map((pattern) => pattern.exec(typed)).find(Boolean);
-  if (link) return checked({ latitude: Number(link[1]), longitude: Number(link[2]) });
-  if (/^(geo:|https?:)/i.test(typed)) return "unclear";
+  if (link && !FOUR_NUMBERS.test(typed))
+    return checked({ latitude: Number(link[1]), longitude: Number(link[2]) });
+  if (link || /^(geo:|https?:)/i.test(typed)) return "unclear";
 
   const text = plainMarks(typed);
   const isFigures = ONLY_FIGURES.test(text.replace(LONE_SIDES, "$1"));
@@ -38,14 +41,16 @@ export function readCoordinates(typed: string): Position | CoordinateFault | und
   const [first, second] = pair;
   if (first.axis && first.axis === second.axis) return "unclear";
   if (first.hasBadMinutes || second.hasBadMinutes) return "badMinutes";
-  const [north, east] = first.axis === "east" || second.axis === "north" ? [second, first] : pair;
+  const isSwapped = first.axis === "east" || second.axis === "north";
+  if (isSwapped && !(first.axis && second.axis)) return "unclear";
+  const [north, east] = isSwapped ? [second, first] : pair;
   return checked({ latitude: north.degrees, longitude: east.degrees });
 }
 
 function plainMarks(typed: string): string {
   return withWesternDigits(typed)
     .toUpperCase()
-    .replace(/[−–—-] ?/g, "-")
+    .replace(/[−–—]/g, "-")
     .replace(/[º˚]/g, "°")
     .replace(/[′’‘]/g, "'")
     .replace(/[″”“]|''/g, '"');

@@ -1,7 +1,7 @@
 import type { Timing } from "@/advice/advice";
 import type { Minutes, Span } from "@/forecast/calendar";
 
-import type { Clock, ClockStyle, Relation } from "./clocks/clock";
+import { type Clock, type ClockStyle, isNoon, type Relation } from "./clocks/clock";
 import type { Translate } from "./translator";
 
 export type Times = {
@@ -24,7 +24,8 @@ function partOfDay(time: Minutes): "morning" | "afternoon" | "evening" {
 /** Parts of the day, for a forecast too far ahead to name the hour. */
 export function roughTimes(t: Translate): Times {
   const phrase: Times["phrase"] = (relation, time) => {
-    if (relation === "until") return t(`dayPart.until.${partOfDay(time - 1)}`);
+    if (relation === "until")
+      return t(`dayPart.until.${partOfDay(isNoon(time) ? time - 1 : time)}`);
     const isOnward = relation === "from" || relation === "after";
     return t(`dayPart.${isOnward ? "from" : "in"}.${partOfDay(time)}`);
   };

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { isStale } from "@/forecast/age";
 import { type Forecast, samePosition } from "@/forecast/forecast";
 import { fetchForecast } from "@/forecast/openMeteo/fetchForecast";
+import { hourAt } from "@/forecast/timeline";
 import type { Services } from "@/services/services";
 
 import type { NoticeStore } from "./noticeStore";
@@ -69,9 +70,11 @@ export function createForecastStore(
     await load(id);
     if (isFresh(entryOf(id)?.forecast)) return;
     // The widget may have fetched a newer one since.
-    const forecast = wasLoaded ? await cached(id) : null;
-    if (isFresh(forecast)) patch(id, { forecast, failure: null });
-    else await refresh(id);
+    const stored = wasLoaded ? await cached(id) : null;
+    if (stored && stored.fetchedAt > (entryOf(id)?.forecast?.fetchedAt ?? "")) {
+      patch(id, { forecast: stored, failure: null });
+    }
+    if (!isFresh(entryOf(id)?.forecast)) await refresh(id);
   }
 
   async function refresh(id: string): Promise<void> {
@@ -93,7 +96,7 @@ export function createForecastStore(
 
     const latest = places.find(place.id);
     if (!latest || !samePosition(latest, place)) return;
-    if (!forecast) {
+    if (!forecast || fallsShort(forecast)) {
       const failure = status.getState().isConnected ? "service" : "offline";
       return patch(place.id, { isRefreshing: false, failure });
     }
@@ -102,12 +105,21 @@ export function createForecastStore(
     await keep(latest, forecast).catch(notices.reportFailedSave);
   }
 
+  /** A reply that ends before now must not replace a forecast that still reaches it. */
+  function fallsShort({ placeId, hourly }: Forecast): boolean {
+    const held = entryOf(placeId)?.forecast;
+    return !!held && !!hourAt(held, now()) && hourly.every(({ time }) => Date.parse(time) < now());
+  }
+
   /** The forecast first: a position stored without it would leave the place blank offline. */
   async function keep(place: Place, forecast: Forecast): Promise<void> {
     await writeForecast(storage, forecast);
     const { latitude, longitude, timezone } = forecast;
     if (samePosition(place, forecast) && place.timezone === timezone) return;
-    await places.update(place.id, { latitude, longitude, timezone });
+    await places.update(place.id, (latest) => {
+      const wasEdited = !samePosition(latest, place) || !belongsTo(latest, forecast);
+      return wasEdited ? {} : { latitude, longitude, timezone };
+    });
   }
 
   return {
@@ -120,7 +132,11 @@ export function createForecastStore(
       // Whatever is left behind is ignored on reading, and goes with a later sweep.
       await removeForecast(storage, id).catch(() => undefined);
     },
-    sweep: () => sweepForecasts(storage, (id) => !!places.find(id), now()).catch(() => undefined),
+    async sweep() {
+      // Otherwise it could remove a key that a refresh has just filled again.
+      await Promise.all(requests.values());
+      await sweepForecasts(storage, (id) => !!places.find(id), now()).catch(() => undefined);
+    },
     async clear() {
       await sweepForecasts(storage, () => false, now());
       store.setState({}, true);

@@ -37,6 +37,15 @@ export const PlaceSchema = v.object({
   crops: v.optional(v.array(CropSchema), []),
 });
 
+/** A damaged crop must not cost the farm. */
+export const PlaceWithSoundCrops = v.object({
+  ...PlaceSchema.entries,
+  crops: v.pipe(
+    v.fallback(v.array(v.unknown()), []),
+    v.transform((crops) => crops.filter((crop) => v.is(CropSchema, crop))),
+  ),
+});
+
 export type Place = v.InferOutput<typeof PlaceSchema>;
 
 export function blankPlace(now: number): Place {

@@ -19,7 +19,7 @@ export async function editPlace(
   changes: Partial<Place>,
 ): Promise<void> {
   const before = places.find(id);
-  await places.update(id, changes);
+  await places.update(id, () => changes);
   const after = places.find(id);
   if (!before || !after || samePosition(before, after)) return;
   if (!(before.isCurrentLocation && after.isCurrentLocation)) await forecasts.forget(id);

@@ -1,24 +1,28 @@
 import type { Services } from "@/services/services";
 
 import type { NoticeStore } from "./noticeStore";
-import { MAX_PLACES, type Place, PlaceSchema } from "./place";
+import { MAX_PLACES, type Place, PlaceSchema, PlaceWithSoundCrops } from "./place";
 import { LimitReached } from "./record";
-import { decodeList, KEYS } from "./storage/format";
+import { decodeList, KEYS, type Salvage } from "./storage/format";
 import { createSavedStore, type SavedStore } from "./storage/savedStore";
 
 export type PlaceStore = SavedStore<Place[]> & {
   find: (id: string) => Place | undefined;
   add: (place: Place) => Promise<void>;
   /** A new `sortOrder` moves the place to that position. A deleted place stays deleted. */
-  update: (id: string, changes: Partial<Place>) => Promise<void>;
+  update: (id: string, changesTo: (latest: Place) => Partial<Place>) => Promise<void>;
   remove: (id: string) => Promise<void>;
 };
+
+export function readPlaces(text: string | null): Salvage<Place[]> {
+  return decodeList(PlaceSchema, text, PlaceWithSoundCrops);
+}
 
 export function createPlaceStore(services: Services, notices: NoticeStore): PlaceStore {
   const store = createSavedStore<Place[]>(services, {
     key: KEYS.places,
     initial: [],
-    read: (text) => decodeList(PlaceSchema, text),
+    read: readPlaces,
     onDamage: notices.reportDamage,
   });
   const find = (id: string): Place | undefined =>
@@ -33,10 +37,10 @@ export function createPlaceStore(services: Services, notices: NoticeStore): Plac
         if (others.length >= MAX_PLACES) throw new LimitReached("places.limit", MAX_PLACES);
         return inserted(others, place);
       }),
-    update: (id, changes) =>
+    update: (id, changesTo) =>
       store.save((places) => {
         const place = find(id);
-        return place ? inserted(without(places, id), { ...place, ...changes }) : places;
+        return place ? inserted(without(places, id), { ...place, ...changesTo(place) }) : places;
       }),
     remove: (id) => store.save((places) => numbered(without(places, id))),
   };

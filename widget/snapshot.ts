@@ -1,10 +1,11 @@
 import type { Forecast } from "@/forecast/forecast";
 import type { Services } from "@/services/services";
-import { pickPlace, type Place, PlaceSchema } from "@/stores/place";
+import { pickPlace, type Place } from "@/stores/place";
+import { readPlaces } from "@/stores/placeStore";
 import type { Settings } from "@/stores/settings";
 import { readSettings } from "@/stores/settingsStore";
 import { readForecast } from "@/stores/storage/forecastCache";
-import { decodeList, KEYS } from "@/stores/storage/format";
+import { KEYS } from "@/stores/storage/format";
 
 export type Snapshot = {
   settings: Settings;
@@ -23,7 +24,7 @@ export async function readSnapshot({
     storage.get(KEYS.places),
   ]);
   const settings = readSettings(settingsText, preferences).value;
-  const { value: places, isDamaged } = decodeList(PlaceSchema, placesText);
+  const { value: places, isDamaged } = readPlaces(placesText);
   const place = pickPlace(places, settings.widgetPlaceId, settings.activePlaceId);
   return {
     settings,

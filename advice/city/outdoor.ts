@@ -13,6 +13,7 @@ import {
   outdoorMark,
   worstSetback,
 } from "../obstacles";
+import { mayDrip } from "../rain";
 import { cannotSay } from "../unknown";
 
 export function outdoorAdvice(outlook: Outlook, asked: IsoDate): Advice {
@@ -33,7 +34,8 @@ function decide(outlook: Outlook, date: IsoDate, hours: Hour[], bar: HourMark[])
   const setback = worstSetback(OUTDOOR_OBSTACLES, hours);
   if (window) {
     const temp = highest(window, (hour) => hour.tempC).tempC;
-    const reason = setback ? explainSetback(setback) : phrase("outdoor.pleasant", { temp });
+    const fair = phrase(window.some(mayDrip) ? "outdoor.fewDrops" : "outdoor.pleasant", { temp });
+    const reason = setback ? explainSetback(setback) : fair;
     return { level: "good", answer: nameWindow(window, hours, outlook), reasons: [reason] };
   }
 

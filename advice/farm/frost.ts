@@ -5,7 +5,7 @@ import type { Hour } from "@/forecast/timeline";
 
 import { type Advice, type HourMark, type Level, phrase } from "../advice";
 import { hoursBetween, remaining, startOf } from "../hours";
-import { hasAny, highest, lowest } from "../lists";
+import { hasAny, highest, lowest, type NonEmpty } from "../lists";
 import { cannotSay } from "../unknown";
 
 const NIGHT_START = 18;
@@ -25,7 +25,7 @@ const MARKS: Record<Threat, { level: Level; why: HourMark["why"] }> = {
 };
 
 export function frostAdvice(outlook: Outlook, date: IsoDate): Advice {
-  const { date: day, hours, threat } = worstNight(outlook, date);
+  const [{ date: day, hours, threat }, ...others] = nightsOf(outlook, date);
   const bar = hours.map((hour) => ({ hour: hour.hour, ...MARKS[threatAt(hour)] }));
   if (threat === "unknown" || !hasAny(hours)) {
     return { kind: "frost", date, bar, ...cannotSay(outlook, hours) };
@@ -39,19 +39,28 @@ export function frostAdvice(outlook: Outlook, date: IsoDate): Advice {
     bar,
     level: MARKS[threat].level,
     answer: phrase(`frost.${threat}`, { day }),
+    caveats: others.flatMap((night) =>
+      isFrost(night.threat) ? phrase(`frost.${night.threat}`, { day: night.date }) : [],
+    ),
     reasons: threat === "none" ? [low] : [low, phrase(`frost.${threat}Action`)],
     tips: threat === "none" ? [] : [phrase("frost.tip")],
   };
 }
 
-/** The night that starts on a date. Early today, what is left of last night if that is worse. */
-function worstNight(outlook: Outlook, date: IsoDate): Night {
+const isFrost = (threat: Threat): threat is "ground" | "risk" | "likely" =>
+  threat !== "none" && threat !== "unknown";
+
+/** The night that starts on a date and, early today, what is left of last night. The worse is first. */
+function nightsOf(outlook: Outlook, date: IsoDate): NonEmpty<Night> {
   const coming = nightOf(outlook, date);
-  if (date !== outlook.today || outlook.now.hour >= NIGHT_END) return coming;
+  if (date !== outlook.today || outlook.now.hour >= NIGHT_END) return [coming];
   const ending = nightOf(outlook, addDays(date, -1));
-  // Of two equal frosts, the one that is happening now cannot wait.
-  const nights: [Night, Night] = ending.threat === "none" ? [coming, ending] : [ending, coming];
-  return highest(nights, ({ threat }) => THREATS.indexOf(threat));
+  const low = ({ hours }: Night): number => highest(hours, (hour) => -hour.tempC)?.tempC ?? NaN;
+  const isEndingWorse =
+    ending.threat === coming.threat
+      ? isFrost(ending.threat) && low(ending) <= low(coming)
+      : THREATS.indexOf(ending.threat) > THREATS.indexOf(coming.threat);
+  return isEndingWorse ? [ending, coming] : [coming, ending];
 }
 
 function nightOf(outlook: Outlook, date: IsoDate): Night {

@@ -4,9 +4,9 @@ import type { Hour } from "@/forecast/timeline";
 
 import { type Advice, type Phrase, phrase } from "../advice";
 import { hoursFrom, remaining, wakingHours } from "../hours";
-import { rainMark, totalRain } from "../rain";
+import { isWet, rainMark, totalRain } from "../rain";
 import type { Crop } from "./crops";
-import { CAN_LITRES, waterAmounts } from "./water";
+import { CAN_LITRES, isCovered, waterAmounts } from "./water";
 
 const SOAKING_MM = 10;
 const USEFUL_MM = 5;
@@ -19,7 +19,7 @@ export function irrigationAdvice(outlook: Outlook, date: IsoDate, crops: Crop[])
     date === outlook.today
       ? hoursFrom(outlook, outlook.now, 48)
       : [...outlook.day(date).hours, ...outlook.day(addDays(date, 1)).hours];
-  const { answer, reason } = decide(outlook, date, ahead);
+  const { answer, reason } = decide(outlook, date, ahead, crops);
   const card = {
     kind: "irrigation" as const,
     date,
@@ -37,7 +37,7 @@ export function irrigationAdvice(outlook: Outlook, date: IsoDate, crops: Crop[])
   return { ...card, level: "caution", caveats, tips };
 }
 
-function decide(outlook: Outlook, date: IsoDate, ahead: Hour[]): Decision {
+function decide(outlook: Outlook, date: IsoDate, ahead: Hour[], crops: Crop[]): Decision {
   const rain = totalRain(ahead);
   if (rain >= SOAKING_MM) return { answer: "skip", reason: phrase("irrigation.rainDue", { rain }) };
 
@@ -56,8 +56,9 @@ function decide(outlook: Outlook, date: IsoDate, ahead: Hour[]): Decision {
   if (et0Mm < THIRSTY_ET0_MM) {
     return { answer: "check", reason: phrase("irrigation.slowDrying", { rain: et0Mm }) };
   }
-  const reason = rain > 0 ? phrase("irrigation.littleRain", { rain }) : phrase("irrigation.noRain");
-  return { answer: "irrigate", reason };
+  const none = ahead.some(isWet) ? "irrigation.passingRain" : "irrigation.noRain";
+  const reason = phrase(rain > 0 ? "irrigation.littleRain" : none, { rain });
+  return { answer: isCovered(outlook.day(date), crops) ? "ifDry" : "irrigate", reason };
 }
 
 function hoursSinceYesterday(outlook: Outlook, date: IsoDate): Hour[] {

@@ -6,6 +6,7 @@ import { type Advice, type Finding, type Phrase, phrase } from "../advice";
 import { cardHours, daysAfter, spanOf } from "../hours";
 import { highest } from "../lists";
 import { nextTime } from "../nextTime";
+import { mayDrip } from "../rain";
 import { cannotSay } from "../unknown";
 import { checkSpray, explainSpray, hasRainFlag, type SprayCheck } from "./sprayHour";
 import { type SprayWindow, sprayWindow, workingHours } from "./sprayWindow";
@@ -33,9 +34,17 @@ function describe(outlook: Outlook, date: IsoDate, { hours, best, isGood }: Spra
 
   if (isGood) {
     const windiest = highest(hours, (hour) => hour.windKmh);
-    const reasons = [phrase("spray.because.good", { wind: windiest.windKmh })];
+    const calm = phrase(hours.some(mayDrip) ? "spray.lightWind" : "spray.because.good", {
+      wind: windiest.windKmh,
+    });
     const answer = phrase("spray.good", { span });
-    return { level: "good", answer, caveats, reasons, tips: [...doubts, label] };
+    return {
+      level: "good",
+      answer,
+      caveats,
+      reasons: flag ? doubts : [calm],
+      tips: flag ? [calm, label] : [label],
+    };
   }
 
   const answer = phrase("spray.careful", { span });

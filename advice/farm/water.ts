@@ -25,6 +25,13 @@ export function waterAmounts(day: Day, crops: Crop[], onlyIfDry: boolean): Phras
   return litres > 0 ? [phrase(`water.${wording}.anyCrop`, { count: roughly(litres) })] : [];
 }
 
+/** Whether crops are set, and the day's rain is enough for them all. */
+export function isCovered(day: Day, crops: Crop[]): boolean {
+  return (
+    crops.length > 0 && crops.every((crop) => netMm(day, coefficientOf(crop, day) ?? NaN) <= 0)
+  );
+}
+
 function cropAmount(day: Day, crop: Crop, wording: "give" | "ifDry"): Phrase {
   const about = { crop: crop.kind, day: day.date };
   const kc = coefficientOf(crop, day);

@@ -1,10 +1,11 @@
 import { daysBetween, type Minutes } from "@/forecast/calendar";
 import type { Outlook } from "@/forecast/outlook";
 
+import { checkSpray } from "../farm/sprayHour";
 import { workingHours } from "../farm/sprayWindow";
 import { daytimeHours, spanOf } from "../hours";
 import { hasAny } from "../lists";
-import { planFit, type Slot } from "./planFit";
+import { hoursOf, planFit, type Slot } from "./planFit";
 
 export const STEP_MINUTES = 15;
 export const LAST_END: Minutes = 24 * 60 - STEP_MINUTES;
@@ -12,10 +13,19 @@ const MOST_OFFERS = 3;
 
 /** Up to three Good times of the same length: the nearest that day, then the same time on others. */
 export function betterTimes(outlook: Outlook, slot: Slot, nowMinutes: Minutes): Slot[] {
-  const isOffer = (offer: Slot): boolean =>
+  const isGood = (offer: Slot): boolean =>
     (offer.date > outlook.today || offer.start >= nowMinutes) &&
     planFit(outlook, offer).level === "good";
+  const suitsSpraying = (offer: Slot): boolean =>
+    hoursOf(outlook, offer).every((hour) => checkSpray(outlook, hour).level === "good") &&
+    isGood(offer);
 
+  // Field work can be Good in hours when spray would drift. Those are its last resort.
+  const best = slot.kind === "fieldwork" ? nearest(outlook, slot, suitsSpraying) : [];
+  return best.length > 0 ? best : nearest(outlook, slot, isGood);
+}
+
+function nearest(outlook: Outlook, slot: Slot, isOffer: (offer: Slot) => boolean): Slot[] {
   const sameDay = outlook.dates.includes(slot.date)
     ? shifts(outlook, slot).find(isOffer)
     : undefined;

@@ -11,10 +11,11 @@ import {
   feelsCool,
   feelsHot,
   isRatable,
+  OUTDOOR_OBSTACLES,
   PLAN_OBSTACLES,
   worstSetback,
 } from "../obstacles";
-import { isShowery } from "../rain";
+import { isShowery, mayDrip } from "../rain";
 
 export const PLAN_KINDS = ["outing", "picnic", "chore", "fieldwork"] as const;
 export type PlanKind = (typeof PLAN_KINDS)[number];
@@ -27,9 +28,14 @@ export type Fit = { level: Level; tips: Phrase[] };
 
 export const NO_FORECAST: Fit = { level: "unknown", tips: [] };
 
-export function planFit(outlook: Outlook, slot: Slot): Fit {
+/** Every hour that a plan touches and that is not over. */
+export function hoursOf(outlook: Outlook, slot: Slot): Hour[] {
   const touched = hoursBetween(outlook.day(slot.date), Math.floor(slot.start / 60), slot.end / 60);
-  const hours = remaining(outlook, touched);
+  return remaining(outlook, touched);
+}
+
+export function planFit(outlook: Outlook, slot: Slot): Fit {
+  const hours = hoursOf(outlook, slot);
   if (!hasAny(hours)) return NO_FORECAST;
 
   const general = generalFit(outlook, slot, hours);
@@ -47,7 +53,7 @@ function generalFit(outlook: Outlook, slot: Slot, hours: NonEmpty<Hour>): Fit {
 }
 
 function goodTip(outlook: Outlook, slot: Slot, hours: NonEmpty<Hour>): Phrase {
-  const shower = hours.find(isShowery);
+  const shower = hours.find((hour) => isShowery(hour) || mayDrip(hour));
   if (shower) return phrase("tip.good.shower", { time: Math.max(slot.start, startOf(shower)) });
 
   const warmest = highest(hours, (hour) => hour.feelsC);
@@ -71,9 +77,11 @@ function fieldWorkFit(outlook: Outlook, hours: Hour[], general: Fit): Fit {
 
   if (fault) {
     const level = checks.every((check) => check.level === "poor") ? "poor" : "caution";
-    const rest =
-      general.level === "good" ? [phrase("tip.otherFieldWork")] : general.tips.slice(0, 1);
-    return { level, tips: [phrase("tip.noSpraying"), explainSpray(fault), ...rest] };
+    const setback = worstSetback(OUTDOOR_OBSTACLES, hours);
+    const tips = [phrase("tip.noSpraying"), explainSpray(fault)];
+    if (setback) tips.push(explainSetback(setback));
+    else if (general.level === "good") tips.push(phrase("tip.otherFieldWork"));
+    return { level, tips };
   }
   if (general.level !== "good") return general;
   if (checks.some(({ level }) => level === "unknown")) return NO_FORECAST;
@@ -81,5 +89,7 @@ function fieldWorkFit(outlook: Outlook, hours: Hour[], general: Fit): Fit {
     return { level: "caution", tips: [phrase("spray.oldForecast"), phrase("spray.checkSky")] };
   }
   const flag = checks.find(({ level }) => level === "caution");
-  return flag ? { level: "good", tips: [explainSpray(flag)] } : general;
+  return flag
+    ? { level: "good", tips: [phrase("tip.sprayWithCare"), explainSpray(flag)] }
+    : general;
 }

@@ -4,7 +4,7 @@ import type { Hour } from "@/forecast/timeline";
 import { type Phrase, phrase } from "../advice";
 import { outdoorWindow } from "../city/outdoor";
 import type { Condition } from "../condition";
-import { spanOf } from "../hours";
+import { spanOf, WAKING_END } from "../hours";
 import { hasAny, highest, lastOf, lowest, type NonEmpty } from "../lists";
 import { feelsFreezing, feelsHot, WINDY_KMH } from "../obstacles";
 import { hasRain, isDry, SOME_CHANCE } from "../rain";
@@ -68,7 +68,8 @@ function descriptionOf(period: Period, condition: Condition): Phrase {
   if (fog) return fog;
   if (!hours.every(isKnownDry)) return phrase("unknown.missing");
   if (hours.some(({ chance }) => chance >= SOME_CHANCE)) return about(period, "smallChance");
-  if (part === "day" && hours.every(({ hour }) => hour >= 16)) return phrase("verdict.dryEvening");
+  if (part === "day" && hours.every(({ hour }) => hour >= 16))
+    return phrase("verdict.dryEvening", { time: WAKING_END * 60 });
   if (hours.some(({ tempC }) => tempC < 5)) return about(period, "chilly");
   return about(period, condition === "clear" ? "clear" : "cloudy");
 }

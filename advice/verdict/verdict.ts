@@ -5,11 +5,12 @@ import type { Outlook } from "@/forecast/outlook";
 import type { Mode, Phrase } from "../advice";
 import { type Condition, conditionOf, type Sky, skyOfDay } from "../condition";
 import { frostAdvice } from "../farm/frost";
+import { startOf } from "../hours";
 import { hasAny, highest, type NonEmpty } from "../lists";
 import { fairVerdict } from "./fairWeather";
 import { hazardOf } from "./hazards";
 import { type Period, periodOf } from "./period";
-import { plainRain, rainVerdict } from "./wetWeather";
+import { NEAR_HOURS, plainRain, rainVerdict } from "./wetWeather";
 
 export type Verdict = {
   headline: Phrase;
@@ -55,7 +56,10 @@ function sentencesOf(period: Period, condition: Condition): NonEmpty<Phrase> {
   const { rainy } = period;
   if (!hasAny(rainy)) return hazard ? [hazard] : fairVerdict(period, condition);
   if (!hazard) return rainVerdict(period, rainy);
-  return SPEAKS_OF_RAIN.test(hazard.textKey) ? [hazard] : [hazard, plainRain(period, rainy)];
+  const onset = period.hours.find((hour) => startOf(hour) === hazard.params.when?.start);
+  const coversRain =
+    SPEAKS_OF_RAIN.test(hazard.textKey) && !!onset && onset.index - rainy[0].index <= NEAR_HOURS;
+  return coversRain ? [hazard] : [hazard, plainRain(period, rainy)];
 }
 
 function frostWarning(outlook: Outlook, date: IsoDate): Phrase | undefined {

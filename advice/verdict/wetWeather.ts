@@ -9,8 +9,8 @@ import { timingOf } from "../timing";
 import { about, type Period } from "./period";
 
 const WORTH_GOING_OUT_HOURS = 3;
-/** A good spell that ends this close to the rain needs no other explanation. */
-const NEAR_HOURS = 2;
+/** A time this close to the start of the rain can stand for it. */
+export const NEAR_HOURS = 2;
 
 export function plainRain(period: Period, rainy: NonEmpty<Hour>): Phrase {
   return about(period, fallOf(rainy), { when: timingOf(rainy, period.hours) });
@@ -18,7 +18,10 @@ export function plainRain(period: Period, rainy: NonEmpty<Hour>): Phrase {
 
 /** Says when it rains, keeping the good part of the day in sight. */
 export function rainVerdict(period: Period, rainy: NonEmpty<Hour>): NonEmpty<Phrase> {
-  const { daytime, hours, mode } = period;
+  const { daytime, hours, mode, isDistant } = period;
+  // A part of the day is too coarse to tell the good hours from the wet ones.
+  if (isDistant) return [plainRain(period, rainy)];
+
   const fall = fallOf(rainy);
   const spells = runsOf(daytime, isPleasant).filter((run) => run.length >= WORTH_GOING_OUT_HOURS);
 

@@ -51,9 +51,9 @@ export function CropEditor({ place, slot }: { place: Place; slot: number }): Rea
   }
 
   function store(...crops: Crop[]): Promise<void> {
-    return places.update(place.id, {
-      crops: [...place.crops.slice(0, slot), ...crops, ...place.crops.slice(slot + 1)],
-    });
+    return places.update(place.id, ({ crops: all }) => ({
+      crops: [...all.slice(0, slot), ...crops, ...all.slice(slot + 1)],
+    }));
   }
 
   function save({ kind, plantedOn }: Planting): Promise<void> {

@@ -32,13 +32,15 @@ export function decode<T>(schema: v.GenericSchema<unknown, T>, text: string | nu
 export function decodeList<T extends { id: string }>(
   schema: v.GenericSchema<unknown, T>,
   text: string | null,
+  lenient = schema,
 ): Salvage<T[]> {
   if (text === null) return { value: [], isDamaged: false };
   const whole = decode(v.array(v.unknown()), text);
   const found = whole ?? text.split("\n").map((line) => parseJson(line.replace(/,$/, "")));
-  const records = found.flatMap((record) => valid(schema, record) ?? []);
+  const sound = found.map((record) => valid(schema, record));
+  const records = sound.flatMap((record, index) => record ?? valid(lenient, found[index]) ?? []);
   const value = [...new Map(records.map((record) => [record.id, record])).values()];
-  return { value, isDamaged: value.length !== whole?.length };
+  return { value, isDamaged: value.length !== whole?.length || sound.includes(undefined) };
 }
 
 /** Field by field, with the default for each one that is missing or damaged. */

@@ -8,6 +8,7 @@ export { expect };
 
 export const test = base.extend<{ phone: Phone }, { origin: string }>({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await serve("dist/web");
       await provide(server.url);

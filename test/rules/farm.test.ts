@@ -44,6 +44,12 @@ describe("frost", () => {
     expect(card("frost", thisMorning, { now: at(8) }).level).toBe("good");
   });
 
+  test("a light frost this morning does not hide a hard one tonight", () => {
+    expect(card("frost", layers(during(6, 7, { temp: -1 }), dawn({ temp: -8 }))).text).toContain(
+      "Frost likely tonight. Frost likely this morning. Down to −8°",
+    );
+  });
+
   test("belongs to the night that starts on a day", () => {
     expect(card("frost", during(4, 5, { temp: -1 }, 3), { date: "2027-05-05" }).text).toContain(
       "Frost likely Wednesday night",

@@ -30,6 +30,8 @@ describe("coordinates", () => {
     "GEO:-3.37,36.68,1400;u=35?z=12",
     "geo:0,0?q=-3.37,36.68(Farm)",
     "https://maps.example/place/@-3.37,36.68,15z",
+    "https://maps.example/place/-3.37,36.68/@-3.1,36.2,9z",
+    "https://maps.example/place/Farm/@-3.1,36.2,9z/data=!3d-3.37!4d36.68",
   ])("%s is Arusha", (typed) => {
     expect(readCoordinates(typed)).toEqual({
       latitude: expect.closeTo(-3.37, 6),
@@ -49,6 +51,9 @@ describe("coordinates", () => {
     ["3.37 N 36.68 S", "unclear"],
     ["-3.37 N 36.68 E", "unclear"],
     ["1 2 3", "unclear"],
+    ["28.61 - 77.20", "unclear"],
+    ["geo:-3,37,36,68", "unclear"],
+    ["3.37, 36.68 S", "unclear"],
     ["geo:here", "unclear"],
     ["geo:0,0?q=Arusha", "unclear"],
     ["Lisbon", undefined],

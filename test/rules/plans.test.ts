@@ -75,7 +75,7 @@ describe("field work", () => {
     ],
     [always({ wind: 15 }), "poor", "Other field work is fine"],
     [during(16, 17, { chance: 40 }), "caution", "Rain may wash it off"],
-    [during(9, 10, { chance: 30 }), "caution", "Do not spray or spread fertiliser"],
+    [during(9, 10, { chance: 30 }), "caution", "could wash off spray"],
     [during(9, 10, { code: 95 }), "poor", "Leave the field"],
     [during(9, 10, { wind: 1 }), "good", "spray can hang and drift"],
     [during(15, 16, { rain: null }), "unknown", ""],
@@ -84,7 +84,9 @@ describe("field work", () => {
   );
 
   test("is not called fine otherwise when it is not", () => {
-    expect(fit(always({ wind: 30 }), work).tip).not.toContain("is fine");
+    for (const values of [{ wind: 30 }, { temp: 32, feels: 43 }, { rain: 6, chance: 25 }]) {
+      expect(fit(always(values), work).tip).not.toContain("is fine");
+    }
   });
 
   test("is at best Risky on a forecast over three days old", () => {
@@ -115,6 +117,15 @@ describe("better times", () => {
     expect(offers({ hour: (_, hour) => hour >= 8 && hour < 17 && { chance: 70 } }, slot())).toEqual(
       [],
     );
+  });
+
+  test("for field work avoid the hours when spray drifts", () => {
+    const weather = layers(
+      during(8, 10, { wind: 20 }),
+      during(6, 8, { wind: 2 }),
+      during(10, 14, { wind: 2 }),
+    );
+    expect(offers(weather, slot(8, 10, "fieldwork"))[0]).toBe("today 2–4 pm");
   });
 
   test("may stay in the evening for an evening plan", () => {

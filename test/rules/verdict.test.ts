@@ -24,6 +24,11 @@ describe("the day's verdict and colour", () => {
       "rain",
       "Dangerous heat 12–4 pm. Rain likely after 6 pm.",
     ],
+    [
+      layers(during(7, 17, RAIN), during(19, 20, { ...RAIN, code: 95 })),
+      "storm",
+      "Storms around 7 pm. Rain likely until 8 pm.",
+    ],
     [always({ feels: -28 }), "clear", "Dangerous cold, it feels like −28°"],
     [always({ wind: 40 }), "clear", "Very strong wind most of the day"],
     [always({ wind: 39 }), "clear", "Windy, up to 39 km/h"],
@@ -71,7 +76,7 @@ describe("the day's verdict and colour", () => {
       condition: "clear",
       chance: 0,
     });
-    expect(verdict({}, { now: at(19) }).text).toBe("No rain expected this evening");
+    expect(verdict({}, { now: at(19) }).text).toBe("No rain expected before 9 pm");
   });
 
   test("covers the night from 9 pm", () => {
@@ -82,6 +87,15 @@ describe("the day's verdict and colour", () => {
       chance: 80,
       text: "Rain likely tonight, after 2 am",
     });
+  });
+
+  test("never calls a distant day's wet morning good", () => {
+    expect(verdict(during(10, 12, RAIN, 5), { date: "2027-05-08" }).text).toBe(
+      "Rain likely in the morning",
+    );
+    expect(verdict(during(7, 17, RAIN, 5), { date: "2027-05-08" }).text).toBe(
+      "Rain likely until the evening",
+    );
   });
 
   test("gives parts of the day beyond three days", () => {
@@ -114,7 +128,12 @@ describe("the week", () => {
       layers(wetOn(0, 1, 2, 4, 5), during(12, 13, { code: 95 }, 4)),
       "Rain on most days. Watch for thunder on Friday.",
     ],
-    [always({ chance: null }), "Not in the forecast"],
+    [always({ chance: null }), "The forecast has gaps this week"],
+    [
+      during(23, 29, { ...RAIN, code: 95 }, 2),
+      "Mostly dry by day, but not every night. Watch for thunder on Wednesday.",
+    ],
+    [layers(during(9, 10, { chance: null }, 2), wetOn(4)), "Rain on some days, first on Friday"],
   ])("in a sentence, case %#", (weather, text) =>
     expect(lineOf(english, week(weather).summary)).toBe(text),
   );

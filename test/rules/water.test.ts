@@ -23,6 +23,7 @@ describe("irrigation", () => {
     [during(6, 31, { rain: 0.4 }), "good", "Skip watering"],
     [during(53, 54, { rain: 10 }), "good", "Skip watering"],
     [during(54, 55, { rain: 10 }), "caution", "Irrigation: Irrigate."],
+    [during(0, 24, { chance: 80 }), "caution", "Rain is possible, but too little"],
     [et0(3), "caution", "Irrigation: Irrigate."],
     [et0(2.9), "caution", "the soil loses only 2.9 mm a day"],
     [et0(null), "caution", "Check soil. The forecast does not say enough"],
@@ -104,6 +105,12 @@ describe("how much water", () => {
     expect(amounts([crop()], rain(0.9, 0))).toContain("8 cans");
     expect(amounts([crop()], rain(1, 0))).toContain("7 cans");
     expect(amounts([crop()], rain(6, 0))).toBe("Tomatoes: the day's rain should be enough.");
+  });
+
+  test("is not called for once the night's rain has covered every crop", () => {
+    expect(card("irrigation", during(2, 3, { rain: 8 }), { crops: [crop()] }).text).toContain(
+      "Irrigate only if the soil is dry",
+    );
   });
 
   test("is conditional on Check soil and after heavy rain, and absent on Skip", () => {

@@ -1,3 +1,4 @@
+import { buildReply } from "@/dev/weather/buildReply";
 import { runApp } from "@/stores/lifecycle";
 import { deletePlace, editPlace, switchPlace } from "@/stores/placeActions";
 import { encode } from "@/stores/storage/format";
@@ -31,6 +32,22 @@ test("a forecast that the widget has just fetched saves a request", async () => 
   expect(Date.parse(app.forecasts.getState().lisbon.forecast.fetchedAt)).toBe(at(5.5));
 });
 
+test("offline, the widget's newer forecast is taken up even though it is stale", async () => {
+  const { app, services, world } = await open(cached(at(6, -2)));
+  world.stored["plainsky.forecast.lisbon"] = encode(forecastOf({}, at(3)));
+  services.fetch.mockRejectedValue(new Error("Offline"));
+  await app.forecasts.refreshIfStale("lisbon");
+  expect(Date.parse(app.forecasts.getState().lisbon.forecast.fetchedAt)).toBe(at(3));
+});
+
+test("a reply that ends before now does not replace the cache", async () => {
+  const { app, services, world } = await open(cached(at(3)));
+  services.fetch.mockResolvedValue(Response.json(buildReply({}, at(6, -9), "Europe/Lisbon")));
+  await app.forecasts.refresh("lisbon");
+  expect(app.forecasts.getState().lisbon.failure).toBe("service");
+  expect(world.stored).toEqual(cached(at(3)));
+});
+
 describe("a place that follows the phone", () => {
   const following = () => open(cached(at(1), aPlace({ isCurrentLocation: true })));
 
@@ -53,6 +70,19 @@ describe("a place that follows the phone", () => {
     services.fetch.mockRejectedValue(new Error("Offline"));
     await app.forecasts.refresh("lisbon");
     expect(world.stored).toEqual(before);
+  });
+
+  test("is not moved back by a reply that lands while an edit is being saved", async () => {
+    const { app, services, world } = await following();
+    world.position = { latitude: 39, longitude: -9 };
+    services.storage.set.mockImplementation((key, text) =>
+      settle().then(() => void (world.stored[key] = text)),
+    );
+    await Promise.all([
+      app.forecasts.refresh("lisbon"),
+      editPlace(app, "lisbon", { ...ARUSHA, isCurrentLocation: false, timezone: "" }),
+    ]);
+    expect(app.places.find("lisbon")).toMatchObject(ARUSHA);
   });
 
   test("keeps its last position when there is no fix", async () => {

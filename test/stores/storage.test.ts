@@ -54,6 +54,14 @@ test("a damaged record costs no other, and what was there is kept aside", async 
   expect((await open(world.stored)).app.notices.getState().notice).toBeNull();
 });
 
+test("a damaged crop costs neither its farm nor the other crops", async () => {
+  const maize = { kind: "maize", plantedOn: "2027-03-01", area: 5, areaUnit: "m2", method: "can" };
+  const stored = savedAs({ places: [aFarm({ crops: [{ ...maize, area: "10" }, maize] })] });
+  const { app, world } = await open(stored);
+  expect(app.places.find("farm").crops).toEqual([maize]);
+  expect(sideCopies(world.stored)).toEqual([stored[KEYS.places]]);
+});
+
 test("a damaged setting costs no other", async () => {
   const { app } = await open(
     savedAs({ settings: { language: "fr", speechRate: 9, tempUnit: "F" } }),
