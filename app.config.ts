@@ -62,12 +62,13 @@ const config: ExpoConfig = {
     // A backup would send the user's places to the cloud.
     allowBackup: false,
     blockedPermissions: [
-      "SYSTEM_ALERT_WINDOW",
-      "READ_EXTERNAL_STORAGE",
-      "WRITE_EXTERNAL_STORAGE",
-      "VIBRATE",
-      "ACCESS_WIFI_STATE",
-    ].map((name) => `android.permission.${name}`),
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.VIBRATE",
+      "android.permission.ACCESS_WIFI_STATE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+    ],
     permissions: ["android.permission.ACCESS_NETWORK_STATE"],
     adaptiveIcon: {
       backgroundColor: "#000000",
@@ -95,6 +96,7 @@ const config: ExpoConfig = {
     ],
     ["react-native-android-widget", widget],
     "./plugins/withWhatsAppQuery",
+    "./plugins/withLatestIntent",
   ],
 };
 

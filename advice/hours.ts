@@ -56,6 +56,11 @@ export function isNight(outlook: Outlook, date: IsoDate): boolean {
   return date === outlook.today && outlook.now.hour >= WAKING_END;
 }
 
+/** The date itself, or tomorrow once night has come. */
+export function nextWakingDay(outlook: Outlook, date: IsoDate): IsoDate {
+  return isNight(outlook, date) ? addDays(date, 1) : date;
+}
+
 export function daysAfter(outlook: Outlook, date: IsoDate): Day[] {
   return outlook.dates.filter((other) => other > date).map(outlook.day);
 }

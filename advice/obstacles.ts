@@ -27,15 +27,16 @@ type Obstacle<C extends Cause> = {
   severity: (hour: Hour) => number;
 };
 
-const chance = (hour: Hour): number => hour.chance;
+/** The hour named for rain is heard as its start, so it is the first and not the peak. */
+const earliest = (hour: Hour): number => -hour.index;
 const wind = (hour: Hour): number => hour.windKmh;
 
 /** Worst first. */
 export const PLAN_OBSTACLES: Obstacle<PlanCause>[] = [
-  { cause: "storm", level: "poor", applies: isStormy, severity: () => 0 },
-  { cause: "rain", level: "poor", applies: (h) => h.chance >= LIKELY_CHANCE, severity: chance },
+  { cause: "storm", level: "poor", applies: isStormy, severity: earliest },
+  { cause: "rain", level: "poor", applies: (h) => h.chance >= LIKELY_CHANCE, severity: earliest },
   { cause: "wind", level: "poor", applies: (h) => h.windKmh >= GALE_KMH, severity: wind },
-  { cause: "rain", level: "caution", applies: (h) => h.chance >= SOME_CHANCE, severity: chance },
+  { cause: "rain", level: "caution", applies: (h) => h.chance >= SOME_CHANCE, severity: earliest },
   { cause: "cold", level: "caution", applies: (h) => h.tempC < 5, severity: (h) => -h.tempC },
   { cause: "heat", level: "caution", applies: (h) => h.tempC > 32, severity: (h) => h.tempC },
   { cause: "wind", level: "caution", applies: (h) => h.windKmh >= WINDY_KMH, severity: wind },
@@ -46,12 +47,12 @@ export const OUTDOOR_OBSTACLES: Obstacle<Cause>[] = [
   { cause: "dangerousHeat", level: "poor", applies: isDangerouslyHot, severity: (h) => h.feelsC },
   { cause: "dangerousCold", level: "poor", applies: isDangerouslyCold, severity: (h) => -h.feelsC },
   ...PLAN_OBSTACLES,
-  { cause: "showers", level: "caution", applies: isShowery, severity: (h) => h.rainMm },
+  { cause: "showers", level: "caution", applies: isShowery, severity: earliest },
 ];
 
 export type Setback<C extends Cause = Cause> = { cause: C; level: Level; hour: Hour };
 
-/** The worst obstacle in these hours, at the hour when it peaks. */
+/** The worst obstacle in these hours, and the hour to name for it. */
 export function worstSetback<C extends Cause>(
   obstacles: Obstacle<C>[],
   hours: Hour[],

@@ -43,14 +43,16 @@ export function weekMessage(sender: Sender, { summary, workPlan, days }: WeekAhe
       ...workPlan.map(({ phrases }, order) => [
         { text: words.sentences(phrases), rank: 5 - order },
       ]),
-      ...days.map(({ day, verdict }, order) => {
-        const label = capitalised(words.day(day.date));
-        const text = words.sentences(verdictPhrases(verdict));
-        return [
-          { text: words.t("grammar.labelled", { label, text }), rank: 10 + order },
-          { text: rangeOf(words, day), rank: 20 + order },
-        ];
-      }),
+      ...days
+        .filter(({ verdict }) => !verdict.isNight)
+        .map(({ day, verdict }, order) => {
+          const label = capitalised(words.day(day.date));
+          const text = words.sentences(verdictPhrases(verdict));
+          return [
+            { text: words.t("grammar.labelled", { label, text }), rank: 10 + order },
+            { text: rangeOf(words, day), rank: 20 + order },
+          ];
+        }),
     ];
   });
 }

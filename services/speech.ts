@@ -11,6 +11,8 @@ import type { Reading, ReadingOutcome } from "./services";
 const VOICE_LIST_MS = 4_000;
 const RETRY_MS = 250;
 const START_MS = 6_000;
+/** iOS lists its robot and joke voices among the real ones. */
+const NOVELTY = /eloquence|speech\.synthesis\.voice/;
 
 export async function readAloud({
   parts,
@@ -51,10 +53,11 @@ function bestVoice(all: Speech.Voice[], language: Language): Speech.Voice | unde
   // A voice that runs on a server is silent offline.
   const isOnDevice = (voice: Partial<Speech.WebVoice>): boolean =>
     voice.localService ?? !voice.identifier?.endsWith("-network");
-  return highest(
-    voices,
-    (voice) => Number(isOnDevice(voice)) * 2 + Number(accents.includes(voice.language)),
-  );
+  const score = (voice: Speech.Voice): number =>
+    4 * Number(isOnDevice(voice)) +
+    2 * Number(!NOVELTY.test(voice.identifier)) +
+    Number(accents.includes(voice.language));
+  return highest(voices, score);
 }
 
 /** While the engine starts, its list of voices can be empty, throw, or never come. */

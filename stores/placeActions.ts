@@ -2,6 +2,7 @@ import { samePosition } from "@/forecast/forecast";
 
 import { activePlaceOf, type App } from "./app";
 import type { Place } from "./place";
+import { belongsTo } from "./storage/forecastCache";
 
 export function switchPlace({ settings, forecasts }: App, id: string): void {
   settings.change({ activePlaceId: id, onboarded: true });
@@ -18,11 +19,15 @@ export async function editPlace(
   id: string,
   changes: Partial<Place>,
 ): Promise<void> {
+  await forecasts.load(id);
   const before = places.find(id);
   await places.update(id, () => changes);
   const after = places.find(id);
   if (!before || !after || samePosition(before, after)) return;
-  if (!(before.isCurrentLocation && after.isCurrentLocation)) await forecasts.forget(id);
+
+  const held = forecasts.getState()[id]?.forecast;
+  const isCurrentLocation = before.isCurrentLocation && after.isCurrentLocation;
+  if (!held || !belongsTo({ ...after, isCurrentLocation }, held)) await forecasts.forget(id);
   void forecasts.refresh(id);
 }
 

@@ -18,7 +18,7 @@ export const PlanSchema = v.object({
   placeId: v.string(),
   date: CalendarDate,
   startTime: ClockTime,
-  endTime: ClockTime,
+  endTime: v.union([ClockTime, v.literal("24:00")]),
   createdAt: Instant,
 });
 

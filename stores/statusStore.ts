@@ -7,6 +7,7 @@ export type Status = {
   isConnected: boolean;
   /** The screens are up. */
   isRunning: boolean;
+  widgetTaps: number;
 };
 export type StatusStore = StoreApi<Status> & { readClock: () => void };
 
@@ -15,6 +16,7 @@ export function createStatusStore(services: Services): StatusStore {
     now: services.now(),
     isConnected: true,
     isRunning: false,
+    widgetTaps: 0,
   }));
   return { ...store, readClock: () => store.setState({ now: services.now() }) };
 }

@@ -1,10 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  FlexWidget,
-  IconWidget,
-  TextWidget,
-  type TextWidgetStyle,
-} from "react-native-android-widget";
+import { FlexWidget, TextWidget, type TextWidgetStyle } from "react-native-android-widget";
 
 import { CONDITION_COLOURS, fontFor } from "@/components/ui/theme";
 
@@ -55,11 +50,15 @@ export function TodayWidget({ content, size }: Props): ReactElement {
       </FlexWidget>
       {weather && (
         <FlexWidget style={ROW}>
-          <IconWidget
-            font={ICON_FONT}
-            icon={(weather.isNight && GLYPHS[weather.sky].night) || GLYPHS[weather.sky].day}
-            size={rangeSize * 0.8}
-            style={{ color: ink, marginRight: 12 }}
+          <TextWidget
+            text={(weather.isNight && GLYPHS[weather.sky].night) || GLYPHS[weather.sky].day}
+            allowFontScaling={false}
+            style={{
+              fontFamily: ICON_FONT,
+              fontSize: rangeSize * 0.8,
+              color: ink,
+              marginRight: 12,
+            }}
           />
           <TextWidget text={weather.range} {...type(rangeSize)} />
         </FlexWidget>

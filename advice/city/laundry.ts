@@ -1,9 +1,17 @@
-import { addDays, type IsoDate } from "@/forecast/calendar";
+import type { IsoDate } from "@/forecast/calendar";
 import type { Outlook } from "@/forecast/outlook";
 import type { Day, Hour } from "@/forecast/timeline";
 
 import { type Advice, type Finding, type HourMark, type Phrase, phrase } from "../advice";
-import { daysFrom, hoursBetween, hoursFrom, isNight, remaining, spanOf, startOf } from "../hours";
+import {
+  daysFrom,
+  hoursBetween,
+  hoursFrom,
+  nextWakingDay,
+  remaining,
+  spanOf,
+  startOf,
+} from "../hours";
 import { firstFound, highest, type NonEmpty } from "../lists";
 import { nextTime } from "../nextTime";
 import { explainSetback } from "../obstacles";
@@ -19,7 +27,7 @@ const RESULTS = ["wet", "chance", "damp", "unknown", "pass"] as const;
 type Trial = { hours: NonEmpty<Hour>; result: (typeof RESULTS)[number]; humidity: number };
 
 export function laundryAdvice(outlook: Outlook, asked: IsoDate): Advice {
-  const date = isNight(outlook, asked) ? addDays(asked, 1) : asked;
+  const date = nextWakingDay(outlook, asked);
   const starts = date === outlook.today ? [outlook.now] : morningStarts(outlook.day(date));
   const trials = starts.map((start) => tryDrying(outlook, start));
   const best = highest(trials, (trial) => RESULTS.indexOf(trial.result));
@@ -52,10 +60,11 @@ function decide(outlook: Outlook, date: IsoDate, { hours, result, humidity }: Tr
       reasons: [phrase("laundry.dryAir", { percent: Math.floor(humidity) })],
     };
   }
+  const onset = hours.find(isWet) ?? highest(hours, (hour) => Number(hour.chance > MAX_CHANCE));
   const reason =
     result === "damp"
       ? phrase("laundry.dampAir", { percent: humidity })
-      : explainSetback({ cause: "rain", level: "poor", hour: highest(hours, (h) => h.chance) });
+      : explainSetback({ cause: "rain", level: "poor", hour: onset });
   return {
     level: result === "wet" ? "poor" : "caution",
     answer: phrase(`laundry.${result}`),

@@ -3,7 +3,7 @@ import type { Outlook } from "@/forecast/outlook";
 import type { Hour } from "@/forecast/timeline";
 
 import { type Advice, type Phrase, phrase } from "../advice";
-import { hoursFrom, remaining, wakingHours } from "../hours";
+import { hoursFrom, nextWakingDay, remaining, wakingHours } from "../hours";
 import { isWet, rainMark, totalRain } from "../rain";
 import type { Crop } from "./crops";
 import { CAN_LITRES, isCovered, waterAmounts } from "./water";
@@ -14,7 +14,8 @@ export const THIRSTY_ET0_MM = 3;
 
 type Decision = { answer: "skip" | "irrigate" | "check" | "ifDry"; reason: Phrase };
 
-export function irrigationAdvice(outlook: Outlook, date: IsoDate, crops: Crop[]): Advice {
+export function irrigationAdvice(outlook: Outlook, asked: IsoDate, crops: Crop[]): Advice {
+  const date = nextWakingDay(outlook, asked);
   const ahead =
     date === outlook.today
       ? hoursFrom(outlook, outlook.now, 48)

@@ -57,11 +57,12 @@ function bestSprayDay(outlook: Outlook): FarmNote {
 /** The flags on a day's row in Week: spraying, water and any frost. */
 export function farmFlags(outlook: Outlook, date: IsoDate): FarmNote[] {
   const spray = sprayAdvice(outlook, date);
+  const water = irrigationAdvice(outlook, date, []);
   const frost = frostAdvice(outlook, date);
   const brief = ({ kind, level, answer }: Advice): FarmNote => ({ kind, level, phrases: [answer] });
   return [
     ...(spray.date === date ? sprayFlag(spray) : []),
-    brief(irrigationAdvice(outlook, date, [])),
+    ...(water.date === date ? [brief(water)] : []),
     ...(frost.level === "caution" || frost.level === "poor" ? [brief(frost)] : []),
   ];
 }

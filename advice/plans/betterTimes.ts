@@ -8,7 +8,6 @@ import { hasAny } from "../lists";
 import { hoursOf, planFit, type Slot } from "./planFit";
 
 export const STEP_MINUTES = 15;
-export const LAST_END: Minutes = 24 * 60 - STEP_MINUTES;
 const MOST_OFFERS = 3;
 
 /** Up to three Good times of the same length: the nearest that day, then the same time on others. */

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 
 import { HomeScreen } from "@/components/home/HomeScreen";
-import { useActivePlace } from "@/stores/hooks";
+import { useActivePlace, useStatus } from "@/stores/hooks";
 
 export default function Home(): ReactNode {
   const place = useActivePlace();
-  return place && <HomeScreen place={place} />;
+  // Each tap on the widget starts Home afresh, on Today.
+  const widgetTaps = useStatus((status) => status.widgetTaps);
+  return place && <HomeScreen key={widgetTaps} place={place} />;
 }

@@ -23,6 +23,11 @@ import { useStyle, useWords } from "../ui/useWords";
 import { ValueRow } from "../ui/ValueRow";
 import { CropFields, type PlotValues } from "./CropFields";
 
+type Page = "crop" | "stage" | "plot";
+
+const BACK_WHEN_ADDING: Partial<Record<Page, Page>> = { stage: "crop" };
+const BACK_WHEN_EDITING: Partial<Record<Page, Page>> = { crop: "plot", stage: "plot" };
+
 /** One choice to a page: the crop, then its stage, then the plot. */
 export function CropEditor({ place, slot }: { place: Place; slot: number }): ReactNode {
   const { places } = useApp();
@@ -32,7 +37,7 @@ export function CropEditor({ place, slot }: { place: Place; slot: number }): Rea
 
   const [saved] = useState(place.crops[slot]);
   const [planting, setPlanting] = useState<Planting | undefined>(saved);
-  const [page, setPage] = useState<"crop" | "stage" | "plot">(saved ? "plot" : "crop");
+  const [page, setPage] = useState<Page>(saved ? "plot" : "crop");
   const { control, trigger, getValues, formState } = useForm<PlotValues>({
     mode: "onTouched",
     defaultValues: {
@@ -42,8 +47,9 @@ export function CropEditor({ place, slot }: { place: Place; slot: number }): Rea
     },
   });
   const stage = planting && stageOn(planting, today);
+  const previous = (saved ? BACK_WHEN_EDITING : BACK_WHEN_ADDING)[page];
 
-  function plant(kind: CropKind, seen: Stage, next: typeof page): void {
+  function plant(kind: CropKind, seen: Stage, next: Page): void {
     // Confirming what is already set must not move the crop's calendar.
     if (kind !== planting?.kind || seen !== stage)
       setPlanting({ kind, plantedOn: plantingDate(kind, seen, today) });
@@ -66,6 +72,7 @@ export function CropEditor({ place, slot }: { place: Place; slot: number }): Rea
     <Editor
       title={t(saved ? "crops.crop" : "crops.add")}
       page={page}
+      stepBack={previous && (() => setPage(previous))}
       hasChanges={formState.isDirty || planting !== saved}
       validate={() => trigger(undefined, { shouldFocus: true })}
       save={planting && page === "plot" ? () => save(planting) : undefined}
@@ -96,7 +103,7 @@ export function CropEditor({ place, slot }: { place: Place; slot: number }): Rea
             label: t(`crops.stages.${value}`),
             picture: <Picture of={value} size={88} />,
           }))}
-          value={stage ?? undefined}
+          value={(saved && stage) ?? undefined}
           onChange={(seen) => plant(planting.kind, seen, "plot")}
         />
       )}

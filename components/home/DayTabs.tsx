@@ -9,7 +9,7 @@ import { Text } from "../ui/Text";
 import { Touch } from "../ui/Touch";
 import { Underline } from "../ui/Underline";
 import { useWords } from "../ui/useWords";
-import type { PagerProps } from "./pagerProps";
+import type { PagerProps } from "./paging";
 
 type Props = Omit<PagerProps, "pages"> & { today: IsoDate };
 

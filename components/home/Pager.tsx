@@ -1,14 +1,14 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import PagerView from "react-native-pager-view";
 
-import type { PagerProps } from "./pagerProps";
+import { type PagerProps, usePageTurns } from "./paging";
 
 const USUAL_HEIGHT = 220;
 
 export function Pager({ page, onPage, pages }: PagerProps): ReactNode {
   const pager = useRef<PagerView>(null);
-  useEffect(() => pager.current?.setPageWithoutAnimation(page), [page]);
+  const onSwipe = usePageTurns(page, onPage, () => pager.current?.setPageWithoutAnimation(page));
 
   // The native pager takes no height from its pages, so they are measured.
   const [heights, setHeights] = useState<Record<number, number>>({ 0: USUAL_HEIGHT });
@@ -19,7 +19,8 @@ export function Pager({ page, onPage, pages }: PagerProps): ReactNode {
       ref={pager}
       testID="day-pager"
       style={{ height }}
-      onPageSelected={({ nativeEvent }) => onPage(nativeEvent.position)}
+      onPageSelected={({ nativeEvent }) => onSwipe(nativeEvent.position)}
+      initialPage={page}
     >
       {pages.map((content, index) => (
         <View key={index} collapsable={false} aria-hidden={index !== page}>

@@ -1,20 +1,16 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { PHONE_WIDTH } from "../ui/theme";
-import type { PagerProps } from "./pagerProps";
+import { type PagerProps, usePageTurns } from "./paging";
 
 /** react-native-pager-view has no web side. */
 export function Pager({ page, onPage, pages }: PagerProps): ReactNode {
   const width = Math.min(useWindowDimensions().width, PHONE_WIDTH);
   const scroller = useRef<ScrollView>(null);
-  const restingAt = useRef(0);
-
-  useEffect(() => {
-    if (restingAt.current !== page)
-      scroller.current?.scrollTo({ x: page * width, animated: false });
-    restingAt.current = page;
-  }, [page, width]);
+  const onSwipe = usePageTurns(page, onPage, () =>
+    scroller.current?.scrollTo({ x: page * width, animated: false }),
+  );
 
   return (
     <ScrollView
@@ -25,10 +21,9 @@ export function Pager({ page, onPage, pages }: PagerProps): ReactNode {
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        restingAt.current = Math.round(contentOffset.x / width);
-        onPage(restingAt.current);
-      }}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        onSwipe(Math.round(contentOffset.x / width))
+      }
     >
       {pages.map((content, index) => (
         <View

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { LocationFault } from "@/services/services";
 import { useApp } from "@/stores/hooks";
 
+import { Announced } from "../ui/Announced";
 import { LinkButton } from "../ui/buttons";
 import { Caption } from "../ui/Text";
 
@@ -18,8 +19,10 @@ export function LocationHelp({ fault }: { fault: LocationFault }): ReactNode {
     <Caption>{t("location.browserSettings")}</Caption>
   );
   return (
-    <View role="alert" aria-live="polite" style={{ gap: 8 }}>
-      <Caption tone="caution">{t(`location.${fault}`)}</Caption>
+    <View style={{ gap: 8 }}>
+      <Announced size="label" tone="caution">
+        {t(`location.${fault}`)}
+      </Announced>
       {fault === "denied" && remedy}
     </View>
   );

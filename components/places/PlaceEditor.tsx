@@ -8,10 +8,11 @@ import { useApp, useMode, usePlaces, usePlans } from "@/stores/hooks";
 import { blankPlace, MAX_LABEL_LENGTH, type Place, placeName } from "@/stores/place";
 import { addPlace, deletePlace, editPlace } from "@/stores/placeActions";
 
-import { LinkButton } from "../ui/buttons";
+import { LanguagePicker } from "../settings/LanguagePicker";
 import { Editor } from "../ui/Editor";
 import { useWords } from "../ui/useWords";
 import { ValueRow } from "../ui/ValueRow";
+import { SpeakButton } from "../weather/SpeakButton";
 import { PlaceFields, type PlaceValues } from "./PlaceFields";
 import { positionText, type Spot } from "./SearchOutcome";
 import { SpotFinder } from "./SpotFinder";
@@ -70,8 +71,19 @@ export function PlaceEditor({ saved, locationFault }: Props): ReactNode {
   return (
     <Editor
       title={t(saved ? "places.edit" : "places.add")}
-      hasChanges={isDirty || !!picked}
+      hasChanges={isDirty || (!!saved && !!picked)}
       canLeave={hasPlaces}
+      stepBack={isFinding === !saved ? undefined : () => setFinding(!saved)}
+      action={
+        isFinding && (
+          <SpeakButton
+            iconOnly
+            passages={() => [
+              { text: t(locationFault ? `location.${locationFault}` : "search.spoken") },
+            ]}
+          />
+        )
+      }
       validate={() => trigger(undefined, { shouldFocus: true })}
       save={isFinding ? undefined : save}
       deletion={
@@ -87,9 +99,8 @@ export function PlaceEditor({ saved, locationFault }: Props): ReactNode {
       {isFinding || !spot ? (
         <>
           <SpotFinder onPick={pick} earlierFault={spot ? undefined : locationFault} />
-          {spot && (
-            <LinkButton size="body" label={t("action.cancel")} onPress={() => setFinding(false)} />
-          )}
+          {/* With no place there is no Settings tab, and a wrong language would be a dead end. */}
+          {!hasPlaces && <LanguagePicker />}
         </>
       ) : (
         <>

@@ -39,7 +39,10 @@ export function PlaceFields({ control, canFollow, canReorder }: Props): ReactNod
         label={t("places.type")}
         options={optionsOf(PLACE_TYPES, (each) => t(`places.types.${each}`))}
         value={type.value}
-        onChange={type.onChange}
+        onChange={(next) => {
+          type.onChange(next);
+          if (next === "farm" && mode.value === null) mode.onChange("farmer");
+        }}
       />
       <Choices
         label={t("mode.label")}

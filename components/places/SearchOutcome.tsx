@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Position } from "@/forecast/forecast";
 
+import { Announced } from "../ui/Announced";
 import { LinkButton } from "../ui/buttons";
 import { Caption, Text } from "../ui/Text";
 import { Touch } from "../ui/Touch";
@@ -27,14 +28,14 @@ export function SearchOutcome({
   switch (search.state) {
     case "searching":
       return (
-        <Text role="status" aria-live="polite" tone="muted">
+        <Announced role="status" tone="muted">
           {t("search.searching")}
-        </Text>
+        </Announced>
       );
     case "offline":
       return (
-        <View role="status" aria-live="polite">
-          <Text size="answer">{t("search.offline")}</Text>
+        <View>
+          <Announced size="answer">{t("search.offline")}</Announced>
           <LinkButton size="body" label={t("action.retry")} onPress={search.retry} />
         </View>
       );
@@ -49,8 +50,8 @@ export function SearchOutcome({
     case "found":
       if (search.towns.length === 0) {
         return (
-          <View role="status" aria-live="polite" style={styles.result}>
-            <Text size="answer">{t("search.noMatches")}</Text>
+          <View style={styles.result}>
+            <Announced size="answer">{t("search.noMatches")}</Announced>
             <Caption>{t("search.noMatchesHint")}</Caption>
           </View>
         );

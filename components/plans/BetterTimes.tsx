@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { phrase } from "@/advice/advice";
 import type { Slot } from "@/advice/plans/planFit";
-import { useApp } from "@/stores/hooks";
 
 import { TEXT_INDENT } from "../advice/AdviceRow";
 import { LinkButton } from "../ui/buttons";
@@ -11,21 +10,12 @@ import { Caption } from "../ui/Text";
 import { useWords } from "../ui/useWords";
 import type { Rating } from "./useRating";
 
-type Props = { slot: Slot; rating: Rating; move: (to: Slot) => Promise<void> };
+type Props = { rating: Rating; onPick: (offer: Slot) => void };
 
-/** Good times for a plan that needs one. A tap moves the plan, and offers to undo that. */
-export function BetterTimes({ slot, rating: { offers, today }, move }: Props): ReactNode {
-  const { notices } = useApp();
+/** Good times for a plan that needs one. */
+export function BetterTimes({ rating: { offers, today }, onPick }: Props): ReactNode {
   const { words, aloud } = useWords(today);
   if (!offers) return null;
-
-  async function accept(offer: Slot): Promise<void> {
-    await move(offer);
-    notices.show({
-      message: { text: words.say(phrase("plans.moved", { day: offer.date, span: offer })) },
-      undo: () => move(slot).catch(notices.reportFailedSave),
-    });
-  }
 
   return (
     <View style={styles.offers}>
@@ -43,7 +33,7 @@ export function BetterTimes({ slot, rating: { offers, today }, move }: Props): R
             style={styles.offer}
             text={words.say(moveTo)}
             label={aloud.say(moveTo)}
-            onPress={() => accept(offer).catch(notices.reportFailedSave)}
+            onPress={() => onPick(offer)}
           />
         );
       })}

@@ -8,6 +8,7 @@ import { useStatus } from "@/stores/hooks";
 import { type Place, placeName } from "@/stores/place";
 
 import { AdviceRow, TEXT_INDENT } from "../advice/AdviceRow";
+import { useAnnouncement } from "../ui/Announced";
 import { layout } from "../ui/layout";
 import { Sentence } from "../ui/Sentence";
 import { Caption } from "../ui/Text";
@@ -30,6 +31,7 @@ export function LiveFit({ title, slot, place, move }: Props): ReactNode {
     label: aloud.t("plans.fit"),
     text: fitInFull(aloud, fit),
   });
+  useAnnouncement(spokenFit);
 
   return (
     <View>
@@ -49,7 +51,7 @@ export function LiveFit({ title, slot, place, move }: Props): ReactNode {
           )}
         </AdviceRow>
       </Sentence>
-      <BetterTimes slot={slot} rating={rating} move={move} />
+      <BetterTimes rating={rating} onPick={move} />
       {fit && (
         <View style={[layout.wrap, styles.actions]}>
           <SpeakButton

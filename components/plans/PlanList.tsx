@@ -16,6 +16,7 @@ import { Credit } from "../weather/Credit";
 import { PlanRow } from "./PlanRow";
 import { type Entry, useAgenda } from "./useAgenda";
 import { useFreshForecasts } from "./useFreshForecasts";
+import { useMovePlan } from "./useMovePlan";
 
 type Row = ({ type: "date" | "plan" } & Entry) | { type: "past" };
 
@@ -23,6 +24,7 @@ export function PlanList({ plans }: { plans: Plan[] }): ReactNode {
   const { t } = useTranslation();
   const { ahead, past } = useAgenda(plans);
   const [showsPast, setShowsPast] = useState(false);
+  const move = useMovePlan();
   useFreshForecasts(ahead.map(({ place }) => place.id));
 
   const rows = useMemo((): Row[] => {
@@ -31,7 +33,7 @@ export function PlanList({ plans }: { plans: Plan[] }): ReactNode {
   }, [ahead, past, showsPast]);
 
   function renderRow({ item }: { item: Row }): ReactElement {
-    if (item.type === "plan") return <PlanRow plan={item.plan} place={item.place} />;
+    if (item.type === "plan") return <PlanRow plan={item.plan} place={item.place} onMove={move} />;
     if (item.type === "date") return <DateHeading {...item} />;
     const label = t("plans.past", { total: past.length });
     return (

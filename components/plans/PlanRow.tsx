@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { fitInFull, fitName, staleNote } from "@/language/passages";
 import { capitalised, type Words } from "@/language/words";
-import { useApp, useStatus } from "@/stores/hooks";
+import { useStatus } from "@/stores/hooks";
 import { type Place, placeName } from "@/stores/place";
-import { type Plan, planName, slotOf, timesOf } from "@/stores/plan";
+import { type Plan, planName, slotOf } from "@/stores/plan";
 
 import { AdviceRow } from "../advice/AdviceRow";
 import { layout } from "../ui/layout";
@@ -14,16 +14,12 @@ import { Caption } from "../ui/Text";
 import { Touch } from "../ui/Touch";
 import { useWords } from "../ui/useWords";
 import { BetterTimes } from "./BetterTimes";
+import type { MovePlan } from "./useMovePlan";
 import { useRating } from "./useRating";
 
-export const PlanRow = memo(function PlanRow({
-  plan,
-  place,
-}: {
-  plan: Plan;
-  place: Place;
-}): ReactNode {
-  const { plans } = useApp();
+type Props = { plan: Plan; place: Place; onMove: MovePlan };
+
+export const PlanRow = memo(function PlanRow({ plan, place, onMove }: Props): ReactNode {
   const now = useStatus((status) => status.now);
   const slot = slotOf(plan);
   const rating = useRating(slot, place);
@@ -55,11 +51,7 @@ export const PlanRow = memo(function PlanRow({
           </Caption>
         </AdviceRow>
       </Touch>
-      <BetterTimes
-        slot={slot}
-        rating={rating}
-        move={(to) => plans.put({ ...plan, ...timesOf(to) })}
-      />
+      <BetterTimes rating={rating} onPick={(offer) => onMove(plan, offer, words)} />
     </View>
   );
 });

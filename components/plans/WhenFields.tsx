@@ -1,8 +1,8 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { LAST_END, STEP_MINUTES } from "@/advice/plans/betterTimes";
+import { STEP_MINUTES } from "@/advice/plans/betterTimes";
 import { addDays, minutesOf, timeOf } from "@/forecast/calendar";
 import type { WallClock } from "@/forecast/clock";
 import { FORECAST_DAYS } from "@/forecast/forecast";
@@ -16,7 +16,8 @@ import { PickerRow } from "../ui/PickerRow";
 import { useWords } from "../ui/useWords";
 import { dateFault, endFault, type PlanValues } from "./planValues";
 
-const QUARTER_HOURS = Array.from({ length: LAST_END / STEP_MINUTES + 1 }, (_, step) =>
+const MIDNIGHT = 24 * 60;
+const QUARTER_HOURS = Array.from({ length: MIDNIGHT / STEP_MINUTES + 1 }, (_, step) =>
   timeOf(step * STEP_MINUTES),
 );
 
@@ -54,12 +55,13 @@ export function WhenFields({
     [words],
   );
 
+  const [length] = useState(minutesOf(end.field.value) - minutesOf(start.value));
+
   /** Until the user sets the end themselves, it keeps the plan's length. */
   function changeStart(time: string): void {
-    const length = minutesOf(end.field.value) - minutesOf(start.value);
     start.onChange(time);
     if (!end.fieldState.isTouched)
-      end.field.onChange(timeOf(Math.min(LAST_END, minutesOf(time) + length)));
+      end.field.onChange(timeOf(Math.min(MIDNIGHT, minutesOf(time) + length)));
   }
 
   function changeEnd(time: string): void {
@@ -88,14 +90,14 @@ export function WhenFields({
         <PickerRow
           testID="plan-start"
           label={t("plans.start")}
-          options={times}
+          options={times.slice(0, -1)}
           value={start.value}
           onChange={changeStart}
         />
         <PickerRow
           testID="plan-end"
           label={t("plans.end")}
-          options={times}
+          options={times.slice(1)}
           value={end.field.value}
           onChange={changeEnd}
         />

@@ -3,18 +3,16 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
 
-import { LANGUAGE_NAMES, LANGUAGES } from "@/language/languages";
 import { useApp, usePlaces } from "@/stores/hooks";
 import { placeName } from "@/stores/place";
 
-import { optionsOf } from "../ui/Choices";
 import { PickerRow } from "../ui/PickerRow";
 import { Column, Screen } from "../ui/Screen";
 import { useStyle, useWords } from "../ui/useWords";
 import { ValueRow } from "../ui/ValueRow";
+import { LanguagePicker } from "./LanguagePicker";
 import { ModeChoices } from "./ModeChoices";
 import { nearestRate } from "./speechRates";
-import { useChoice } from "./useChoice";
 
 export function SettingsMenu(): ReactNode {
   const { t } = useWords(null).words;
@@ -31,11 +29,7 @@ export function SettingsMenu(): ReactNode {
   return (
     <Screen title={t("tab.settings")}>
       <Column>
-        <PickerRow
-          {...useChoice("language")}
-          label={t("settings.language")}
-          options={optionsOf(LANGUAGES, (language) => LANGUAGE_NAMES[language])}
-        />
+        <LanguagePicker />
         <ModeChoices label={t("settings.defaultMode")} />
         <ValueRow
           label={t("settings.units")}

@@ -19,6 +19,7 @@ export function AppProvider({ services, children }: Props): ReactNode {
 
   useEffect(() => {
     if (stage !== "opening") return SplashScreen.hide();
+    SplashScreen.setOptions({ duration: 0 });
     Promise.all([openApp(app), loadFonts()]).then(
       () => setStage("open"),
       () => setStage("unreadable"),

@@ -1,7 +1,13 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
-import { Platform, StyleSheet, useColorScheme, View } from "react-native";
+import {
+  Appearance as NativeAppearance,
+  Platform,
+  StyleSheet,
+  useColorScheme,
+  View,
+} from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
@@ -31,6 +37,11 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
   );
 
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+  // For the keyboard and the pickers' dialogs.
+  useEffect(() => {
+    if (Platform.OS !== "web")
+      NativeAppearance.setColorScheme(theme === "phone" ? "unspecified" : theme);
+  }, [theme]);
   useEffect(() => {
     if (Platform.OS === "web") document.documentElement.lang = language;
   }, [language]);

@@ -1,7 +1,7 @@
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback, useRef, useState } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { LimitReached } from "@/stores/record";
 
@@ -17,6 +17,10 @@ type Props = {
   title: string;
   /** In a form of several pages, each starts scrolled to its top. */
   page?: string;
+  /** What Back does on a page that is not the form's first. */
+  stepBack?: () => void;
+  /** For the header, where there is no deletion. */
+  action?: ReactNode;
   hasChanges: boolean;
   /** Shows the form's errors, and says whether there were none. */
   validate: () => Promise<boolean>;
@@ -32,6 +36,8 @@ type Props = {
 export function Editor({
   title,
   page,
+  stepBack,
+  action,
   hasChanges,
   validate,
   save,
@@ -64,35 +70,37 @@ export function Editor({
     isBusy.current = false;
   }
 
-  /** True if going back was held up by a question, or closed one. */
-  const holdBack = useCallback(() => {
-    if (!question && !(hasChanges && canLeave)) return false;
-    Keyboard.dismiss();
-    setQuestion(question ? null : "discard");
-    return true;
-  }, [question, hasChanges, canLeave]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      return BackHandler.addEventListener("hardwareBackPress", holdBack).remove;
-    }, [holdBack]),
+  // The header, Android's Back and links all pass here. A browser's own Back does not.
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", (leaving) => {
+        if (isBusy.current || !(hasChanges || question || stepBack)) return;
+        leaving.preventDefault();
+        Keyboard.dismiss();
+        if (stepBack && !question) stepBack();
+        else setQuestion(question ? null : "discard");
+      }),
+    [navigation, hasChanges, question, stepBack],
   );
+  const dismiss = (): void => setQuestion(null);
 
   return (
     <>
       <View style={question ? layout.hidden : layout.fill}>
         <Screen
           title={title}
-          onBack={canLeave ? () => holdBack() || goBack() : undefined}
+          onBack={stepBack ?? (canLeave ? goBack : undefined)}
           action={
-            deletion && (
+            deletion ? (
               <IconButton
                 icon="delete-outline"
                 testID="delete"
                 label={t("action.delete")}
                 onPress={() => setQuestion("delete")}
               />
+            ) : (
+              action
             )
           }
           footer={
@@ -118,7 +126,7 @@ export function Editor({
           hint={deletion.hint}
           action={t("action.delete")}
           onConfirm={() => finish(deletion.run)}
-          onCancel={holdBack}
+          onCancel={dismiss}
         />
       )}
       {question === "discard" && (
@@ -128,8 +136,8 @@ export function Editor({
           question={t("form.discardQuestion")}
           hint={t("form.discardHint")}
           action={t("form.discard")}
-          onConfirm={goBack}
-          onCancel={holdBack}
+          onConfirm={() => finish(async () => undefined)}
+          onCancel={dismiss}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
+import { Announced } from "./Announced";
 import { useLook } from "./look";
 import { Caption } from "./Text";
 import { TEXT_SIZES, TOUCH_SIZE } from "./theme";
@@ -28,9 +29,9 @@ export function Field({ label, error, ...props }: Props): ReactNode {
 export function FieldError({ message }: { message?: string }): ReactNode {
   if (!message) return null;
   return (
-    <Caption role="alert" aria-live="polite" testID="field-error" tone="poor" style={styles.error}>
+    <Announced testID="field-error" size="label" tone="poor" style={styles.error}>
       {message}
-    </Caption>
+    </Announced>
   );
 }
 

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { useApp } from "@/stores/hooks";
 import type { Notice } from "@/stores/noticeStore";
 
+import { useAnnouncement } from "./Announced";
 import { IconButton, LinkButton } from "./buttons";
 import { usePalette } from "./look";
 import { Caption, Text } from "./Text";
@@ -20,12 +21,14 @@ function Message({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const { notices } = useApp();
   const { message, quote, undo } = notice;
+  const text = typeof message === "string" ? t(message) : message.text;
+  useAnnouncement(text);
   useFocusEffect(useCallback(() => () => notices.leave(notice), [notices, notice]));
 
   return (
-    <View role="alert" aria-live="polite" style={[styles.bar, { borderColor: usePalette().ink }]}>
+    <View role="alert" style={[styles.bar, { borderColor: usePalette().ink }]}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
-        <Text size="label">{typeof message === "string" ? t(message) : message.text}</Text>
+        <Text size="label">{text}</Text>
         {quote && <Caption selectable>{quote}</Caption>}
       </ScrollView>
       <View style={styles.actions}>

@@ -1,14 +1,20 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, type TextProps as NativeProps } from "react-native";
 
 import { useLook } from "./look";
 import { TEXT_SIZES, type Tone } from "./theme";
 
 export type TextSize = keyof typeof TEXT_SIZES;
 
-type Props = TextProps & { size?: TextSize; tone?: Tone; centred?: boolean };
+export type TextProps = NativeProps & { size?: TextSize; tone?: Tone; centred?: boolean };
 
-export function Text({ size = "body", tone = "ink", centred, style, ...props }: Props): ReactNode {
+export function Text({
+  size = "body",
+  tone = "ink",
+  centred,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { palette, fontFamily } = useLook();
   const fontSize = TEXT_SIZES[size];
   // The system font keeps its own line height, outside of which Android clips Devanagari.
@@ -24,6 +30,6 @@ export function Text({ size = "body", tone = "ink", centred, style, ...props }: 
 }
 
 /** The small grey line over a value, or under it. */
-export function Caption(props: Props): ReactNode {
+export function Caption(props: TextProps): ReactNode {
   return <Text size="label" tone="muted" {...props} />;
 }

@@ -45,6 +45,7 @@ export function AgeBanner({ placeId }: { placeId: string }): ReactNode {
         <Text size="label" style={layout.shrink}>
           {textIn(words)}
         </Text>
+        {isConnected && !isRefreshing && <Icon name="refresh" size={20} />}
       </Touch>
     </Tinted>
   );

@@ -16,7 +16,9 @@ export function ShareButton({ place, write, testID }: Props): ReactNode {
   const forecast = useForecast(place.id);
 
   async function share(): Promise<void> {
-    const text = write({ style, forecast, placeName: placeName(t, place), now: services.now() });
+    // To whoever reads it, "Current location" would mean their own.
+    const name = placeName(t, { ...place, isCurrentLocation: false });
+    const text = write({ style, forecast, placeName: name, now: services.now() });
     if ((await services.share(text)) === "unavailable")
       notices.show({ message: "sharing.copy", quote: text });
   }

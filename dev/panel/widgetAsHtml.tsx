@@ -1,11 +1,7 @@
 import { Children, type CSSProperties, isValidElement, type ReactNode } from "react";
-import type {
-  FlexWidgetStyle,
-  IconWidgetProps,
-  TextWidgetProps,
-} from "react-native-android-widget";
+import type { FlexWidgetStyle, TextWidgetProps } from "react-native-android-widget";
 
-type Props = Partial<Omit<TextWidgetProps & IconWidgetProps, "style">> & {
+type Props = Partial<Omit<TextWidgetProps, "style">> & {
   style?: FlexWidgetStyle;
   children?: ReactNode;
 };
@@ -13,7 +9,7 @@ type Props = Partial<Omit<TextWidgetProps & IconWidgetProps, "style">> & {
 /** Draws the widget's own element tree with HTML, close to how Android lays it out. */
 export function widgetAsHtml(node: ReactNode): ReactNode {
   if (!isValidElement<Props>(node)) return null;
-  const { style = {}, children, text, icon, font, size, maxLines } = node.props;
+  const { style = {}, children, text, maxLines } = node.props;
   const {
     width,
     height,
@@ -27,8 +23,6 @@ export function widgetAsHtml(node: ReactNode): ReactNode {
     flexDirection: "column",
     boxSizing: "border-box",
     minWidth: 0,
-    fontFamily: font,
-    fontSize: size,
     ...(plain as CSSProperties),
     width: width === "match_parent" ? "100%" : undefined,
     height: height === "match_parent" ? "100%" : undefined,
@@ -37,5 +31,5 @@ export function widgetAsHtml(node: ReactNode): ReactNode {
     background: gradient && `linear-gradient(${gradient.from}, ${gradient.to})`,
     ...(maxLines === 1 && { whiteSpace: "nowrap", overflow: "hidden", textOverflow: "ellipsis" }),
   };
-  return <div style={css}>{text ?? icon ?? Children.map(children, widgetAsHtml)}</div>;
+  return <div style={css}>{text ?? Children.map(children, widgetAsHtml)}</div>;
 }

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { isExpired } from "@/forecast/age";
-import { type Forecast, ForecastSchema, samePosition } from "@/forecast/forecast";
+import { type Forecast, ForecastSchema } from "@/forecast/forecast";
 import type { Storage } from "@/services/services";
 
 import type { Place } from "../place";
@@ -10,9 +10,15 @@ import { decode, encode, KEYS } from "./format";
 // One key for each forecast: Android cannot read back a value of more than 2 MB.
 const keyOf = (placeId: string): string => KEYS.forecastPrefix + placeId;
 
-/** A forecast is no use to a place that has since been moved by hand. */
-export function belongsTo(place: Place, forecast: Forecast): boolean {
-  return place.isCurrentLocation || samePosition(place, forecast);
+/** About 2 km, which is within the finest weather model's grid. */
+const NEAR_DEGREES = 0.02;
+
+/** A forecast is no use to a place that has since been moved far by hand. */
+export function belongsTo(place: Place, { latitude, longitude }: Forecast): boolean {
+  return (
+    place.isCurrentLocation ||
+    Math.hypot(place.latitude - latitude, place.longitude - longitude) < NEAR_DEGREES
+  );
 }
 
 export async function readForecast(storage: Storage, place: Place): Promise<Forecast | null> {

@@ -5,7 +5,7 @@ import { expect, test } from "./test";
 for (const path of [
   "/nowhere",
   "/day/2027-02-30",
-  "/day/2027-05-02",
+  "/day/2027-05-01",
   "/places/gone",
   "/places/gone/open",
   "/places/lisbon/crops/7",
@@ -50,4 +50,25 @@ test("lists that shrink while they are hidden come back whole", async ({ phone }
   await expect(phone.get("day-row")).toHaveCount(1);
   await phone.tap("tab-home");
   await expect(phone.get("hour")).toHaveCount(4);
+});
+
+test("a day left open rolls over at midnight", async ({ phone, page }) => {
+  await phone.open(savedAs({ forecasts: [forecastOf()] }), "/day/2027-05-03");
+  await phone.get("advice-umbrella").waitFor();
+  await phone.resumeAt(at(0, 1));
+  await expect(page.getByRole("heading", { name: "Tuesday 4 May" })).toBeVisible();
+});
+
+test("Back in a form of several pages goes to the page before", async ({ phone }) => {
+  await phone.open(savedAs(), "/places/lisbon/crops/0");
+  await phone.press("Maize", "radio");
+  await phone.press("Back");
+  await expect(phone.text("Which crop?")).toBeVisible();
+});
+
+test("a wrong language can be put right before there is any place", async ({ phone, page }) => {
+  await phone.open();
+  await phone.tap("language-hi", "continue", "skip-location");
+  await page.getByRole("combobox").selectOption("English");
+  await expect(phone.text("Search by name")).toBeVisible();
 });

@@ -35,7 +35,7 @@ test("a day's message can be read tomorrow, and leads with what matters most", (
     "Farm, Monday 3 May",
     "Rain likely after 6 pm. Frost likely Monday night. 14–20 °C.",
     "Frost likely Monday night. Down to −1° around 5 am. Cover tender crops and bring seedlings in.",
-    "Irrigation: Irrigate. About 4 litres for each square metre. No rain expected for two days, and the soil is drying.",
+    "Irrigation: Irrigate. About 4 litres for each square metre. Rain is possible, but too little is expected to help.",
     "Spraying: Good 6–11 am. Best 7–11 am.",
     "Forecast from 3 h ago.",
     "Data: Open-Meteo.com",

@@ -3,7 +3,7 @@ import * as Location from "expo-location";
 import { locator } from "@/services/locator";
 
 jest.mock("expo-location", () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Balanced: 3, High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
@@ -36,7 +36,7 @@ test.each([
   ["approximate permission", {}, HERE],
   ["a refusal", { requestForegroundPermissionsAsync: { status: "denied" } }, "denied"],
   ["location turned off", { hasServicesEnabledAsync: false }, "off"],
-  ["a prompt that never returns", { requestForegroundPermissionsAsync: never }, "failed"],
+  ["a service that never answers", { hasServicesEnabledAsync: never }, "failed"],
   ["no fix", { getCurrentPositionAsync: never }, "failed"],
   [
     "no fix but a recent one",
@@ -47,6 +47,13 @@ test.each([
   for (const [name, answer] of Object.entries(answers))
     jest.requireMock("expo-location")[name].mockResolvedValue(answer);
   expect(await answerWithin(14_000, locator.ask)).toEqual(expected);
+});
+
+test("a minute spent reading the prompt does not count against the fix", async () => {
+  Location.requestForegroundPermissionsAsync.mockReturnValue(
+    new Promise((allow) => setTimeout(allow, 60_000, APPROXIMATE)),
+  );
+  expect(await answerWithin(60_001, locator.ask)).toEqual(HERE);
 });
 
 test("a phone without Play services fails at once", async () => {

@@ -1,4 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Modal, Platform, RefreshControl, StatusBar } from "react-native";
 
@@ -112,4 +113,21 @@ test("storage that cannot be read offers another try, and no first run", async (
   expect(screen.getByText("Your saved places could not be opened")).toBeOnTheScreen();
   await press("Try again");
   expect(verdict()).toBeOnTheScreen();
+});
+
+test("a tap on the widget shows Today, but asks before it drops a half-filled form", async () => {
+  async function tapWidget() {
+    act(() => router.navigate("/places/lisbon/open"));
+    await settle();
+  }
+  await launch(lisbon());
+  await press("Tomorrow", "tab");
+  await tapWidget();
+  expect(screen.getByRole("tab", { name: "Today" })).toBeSelected();
+
+  await press("Plans", "tab");
+  await press("Add plan");
+  await press("Chore", "radio");
+  await tapWidget();
+  expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
 });

@@ -6,3 +6,4 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
+jest.mock("expo-splash-screen");

@@ -34,6 +34,7 @@ beforeEach(() => {
     .mockResolvedValue([
       voice("es-ES"),
       voice("pt-PT"),
+      voice("pt-BR", "com.apple.eloquence.pt-BR.Flo"),
       voice("pt-BR", "pt-br-network"),
       voice("pt-BR"),
       voice("in-ID"),

@@ -50,6 +50,12 @@ describe("a plan's fit", () => {
     expect(levels(slot(12.5, 13.25))).toEqual(["good", "poor", "poor", "good", "good"]);
   });
 
+  test("names the hour when the rain starts, not when it peaks", () => {
+    expect(
+      fit(layers(during(13, 14, { chance: 70 }), during(14, 15, { chance: 95 }))).tip,
+    ).toContain("Rain likely at 1 pm, 70% chance");
+  });
+
   test("once begun, reads only what is left", () => {
     expect(fit(during(12, 13, { chance: 90 }), slot(), at(13)).level).toBe("good");
   });

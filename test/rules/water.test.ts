@@ -48,6 +48,10 @@ describe("irrigation", () => {
     );
   });
 
+  test("answers for tomorrow from 9 pm", () => {
+    expect(card("irrigation", {}, { now: at(21) }).text).toMatch(/^Irrigation, tomorrow: Irrigate/);
+  });
+
   test("the forecast's last day cannot say irrigate", () => {
     expect(card("irrigation", {}, { date: "2027-05-09" }).text).toContain("Check soil");
   });

@@ -122,6 +122,13 @@ test("a place that is moved never shows the weather of where it was", async () =
   expect(world.stored).not.toHaveProperty(["plainsky.forecast.lisbon"]);
 });
 
+test("a farm pinned more exactly while offline keeps its week", async () => {
+  const { app, services, world } = await open(cached(at(1)));
+  services.fetch.mockRejectedValue(new Error("Offline"));
+  await editPlace(app, "lisbon", { latitude: 38.726 });
+  expect((await open(world.stored)).app.forecasts.getState().lisbon.forecast).not.toBeNull();
+});
+
 test("a sweep removes forecasts that are seven days old, orphaned or unreadable", async () => {
   const forecasts = [
     forecastOf({}, at(6, -7) + 1),

@@ -15,6 +15,9 @@ export default function OpenPlace(): ReactNode {
     useCallback(() => {
       if (!exists) return;
       switchPlace(app, id);
+      app.status.setState(({ widgetTaps }) => ({ widgetTaps: widgetTaps + 1 }));
+      // Out of the way first, in case a form underneath has a question to ask.
+      if (router.canGoBack()) router.back();
       router.dismissTo("/");
     }, [app, id, exists]),
   );

@@ -4,7 +4,7 @@ import { screen } from "expo-router/testing-library";
 import { AppRegistry, NativeModules } from "react-native";
 
 import { encode, KEYS } from "@/stores/storage/format";
-import { GLYPHS } from "@/widget/glyphs";
+import { GLYPHS, ICON_FONT } from "@/widget/glyphs";
 
 import { fakeServices } from "../../support/fakeServices";
 import { aFarm, aPlace, savedAs } from "../../support/records";
@@ -19,7 +19,8 @@ const native = (NativeModules.AndroidWidget = {
 });
 const { redrawWidget, registerWidget } = jest.requireActual("@/services/widget");
 
-const textsOf = ({ props, children = [] }) => [props.text ?? [], ...children.map(textsOf)].flat();
+const textsOf = ({ props, children = [] }) =>
+  [(props.fontFamily !== ICON_FONT && props.text) || [], ...children.map(textsOf)].flat();
 const drawn = () => native.drawWidgetById.mock.lastCall[0].light;
 const withWidget = { replaced: (services) => ({ redrawWidget: () => redrawWidget(services) }) };
 
