@@ -1,5 +1,6 @@
 import { addDays, daysBetween, HOUR_MS, type IsoDate, type Minutes, minutesOf } from "./calendar";
 import type { DayPoint, Forecast } from "./forecast";
+import { remember } from "./remember";
 
 /**
  * A forecast hour as the rules read it. An unknown value is NaN, which fails every comparison:
@@ -44,9 +45,7 @@ const PADDING_HOURS = 48;
 const timelines = new WeakMap<Forecast, Timeline>();
 
 export function timelineOf(forecast: Forecast): Timeline {
-  const timeline = timelines.get(forecast) ?? buildTimeline(forecast);
-  timelines.set(forecast, timeline);
-  return timeline;
+  return remember(timelines, forecast, () => buildTimeline(forecast));
 }
 
 /** The forecast hour that holds an instant. */

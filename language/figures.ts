@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/forecast/calendar";
+import { remember } from "@/forecast/remember";
 
 import type { Translate } from "./translator";
 
@@ -31,6 +32,7 @@ export function figuresIn(
   spoken: boolean,
 ): Figures {
   const voice = spoken ? "spoken" : "written";
+  const measures = new Map<string, string>();
 
   function number(value: number, decimals?: number): string {
     const size = Math.abs(value);
@@ -42,8 +44,10 @@ export function figuresIn(
 
   function measure(unit: Measure | typeof windUnit | typeof rainUnit, value: number): string {
     if (Number.isNaN(value)) return t(`figure.${voice}.unknown`);
-    const amount = number(value, unit === "in" ? 2 : undefined);
-    return t(`figure.${voice}.${unit}`, { amount, count: Math.abs(value) });
+    return remember(measures, unit + value, () => {
+      const amount = number(value, unit === "in" ? 2 : undefined);
+      return t(`figure.${voice}.${unit}`, { amount, count: Math.abs(value) });
+    });
   }
 
   const degrees = (celsius: number): number =>

@@ -3,6 +3,8 @@ import "intl-pluralrules";
 
 import { createInstance, type i18n } from "i18next";
 
+import { remember } from "@/forecast/remember";
+
 import { RELATIONS } from "./clocks/clock";
 import { DAY_FORMS } from "./days";
 import type { Language } from "./languages";
@@ -14,9 +16,7 @@ export type Translate = (key: TextKey, values?: Record<string, unknown>) => stri
 const translators = new Map<Language, i18n>();
 
 export function translatorFor(language: Language): i18n {
-  const translator = translators.get(language) ?? createTranslator(language);
-  translators.set(language, translator);
-  return translator;
+  return remember(translators, language, () => createTranslator(language));
 }
 
 function createTranslator(language: Language): i18n {

@@ -1,5 +1,6 @@
 import { isFogCode } from "@/forecast/codes";
 import type { Outlook } from "@/forecast/outlook";
+import { remember } from "@/forecast/remember";
 import type { Hour } from "@/forecast/timeline";
 
 import { type Level, type Phrase, phrase } from "../advice";
@@ -29,9 +30,7 @@ const checks = new WeakMap<Hour, SprayCheck>();
 
 /** Depends on the forecast alone, so each hour is checked once. */
 export function checkSpray(outlook: Outlook, hour: Hour): SprayCheck {
-  const check = checks.get(hour) ?? judge(outlook, hour);
-  checks.set(hour, check);
-  return check;
+  return remember(checks, hour, () => judge(outlook, hour));
 }
 
 export const isPermitted = ({ level }: SprayCheck): boolean =>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { verdictFor } from "@/advice/verdict/verdict";
@@ -12,7 +12,7 @@ import { Screen } from "../ui/Screen";
 import { NoForecast } from "../weather/NoForecast";
 import { HomeForecast } from "./HomeForecast";
 
-export function HomeScreen({ place }: { place: Place }): ReactNode {
+export const HomeScreen = memo(function HomeScreen({ place }: { place: Place }): ReactNode {
   const outlook = useOutlook(place.id);
   const mode = useMode(place);
   // A date and not a tab, so that "tomorrow" left open overnight is "today" in the morning.
@@ -38,7 +38,7 @@ export function HomeScreen({ place }: { place: Place }): ReactNode {
       )}
     </Screen>
   );
-}
+});
 
 function RefreshButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();

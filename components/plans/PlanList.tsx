@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -20,7 +20,7 @@ import { useMovePlan } from "./useMovePlan";
 
 type Row = ({ type: "date" | "plan" } & Entry) | { type: "past" };
 
-export function PlanList({ plans }: { plans: Plan[] }): ReactNode {
+export const PlanList = memo(function PlanList({ plans }: { plans: Plan[] }): ReactNode {
   const { t } = useTranslation();
   const { ahead, past } = useAgenda(plans);
   const [showsPast, setShowsPast] = useState(false);
@@ -68,7 +68,7 @@ export function PlanList({ plans }: { plans: Plan[] }): ReactNode {
       ListFooterComponent={ahead.length > 0 ? Credit : null}
     />
   );
-}
+});
 
 function underDates(entries: Entry[]): Row[] {
   return entries.flatMap((entry, index): Row[] => {

@@ -1,7 +1,11 @@
-import { createContext, use, useMemo } from "react";
+import { createContext, use } from "react";
 
 import type { IsoDate } from "@/forecast/calendar";
+import { remember } from "@/forecast/remember";
 import { type Style, type Words, wordsFor } from "@/language/words";
+
+/** `words` for the eye, and `aloud` for the voice and screen readers. */
+type Wording = { words: Words; aloud: Words };
 
 export const StyleContext = createContext<Style | null>(null);
 
@@ -11,11 +15,17 @@ export function useStyle(): Style {
   return style;
 }
 
-/** `words` for the eye, and `aloud` for the voice and screen readers. */
-export function useWords(today: IsoDate | null): { words: Words; aloud: Words } {
+/** Shared by all components, so that each figure is put into words once. */
+const wordings = new WeakMap<Style, Map<IsoDate | null, Wording>>();
+
+export function useWords(today: IsoDate | null): Wording {
   const style = useStyle();
-  return useMemo(
-    () => ({ words: wordsFor(style, { today }), aloud: wordsFor(style, { today, spoken: true }) }),
-    [style, today],
+  return remember(
+    remember(wordings, style, () => new Map()),
+    today,
+    () => ({
+      words: wordsFor(style, { today }),
+      aloud: wordsFor(style, { today, spoken: true }),
+    }),
   );
 }

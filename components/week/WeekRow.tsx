@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { phrase } from "@/advice/advice";
@@ -27,7 +27,13 @@ export function dayAloud(aloud: Words, { day, verdict, flags }: DayAhead): strin
   ]);
 }
 
-export function WeekRow({ ahead, today }: { ahead: DayAhead; today: IsoDate }): ReactNode {
+export const WeekRow = memo(function WeekRow({
+  ahead,
+  today,
+}: {
+  ahead: DayAhead;
+  today: IsoDate;
+}): ReactNode {
   const { words, aloud } = useWords(today);
   const { day, verdict, flags } = ahead;
   return (
@@ -57,7 +63,7 @@ export function WeekRow({ ahead, today }: { ahead: DayAhead; today: IsoDate }): 
       </View>
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 14, paddingVertical: 7 },

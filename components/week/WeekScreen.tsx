@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 
 import { weekAhead } from "@/advice/weekAhead";
 import { useMode, useOutlook } from "@/stores/hooks";
@@ -13,7 +13,7 @@ import { NoForecast } from "../weather/NoForecast";
 import { WeekOverview } from "./WeekOverview";
 import { WeekRow } from "./WeekRow";
 
-export function WeekScreen({ place }: { place: Place }): ReactNode {
+export const WeekScreen = memo(function WeekScreen({ place }: { place: Place }): ReactNode {
   const outlook = useOutlook(place.id);
   const mode = useMode(place);
   const week = useMemo(() => outlook && weekAhead(outlook, mode), [outlook, mode]);
@@ -39,4 +39,4 @@ export function WeekScreen({ place }: { place: Place }): ReactNode {
       )}
     </Screen>
   );
-}
+});
