@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useLayoutEffect } from "react";
-import { enableFreeze } from "react-native-screens";
+import { enableFreeze, enableScreens } from "react-native-screens";
 import { useStore } from "zustand";
 
 import { Crashed } from "@/components/shell/Trouble";
@@ -8,6 +8,8 @@ import { usePalette } from "@/components/ui/look";
 import { useApp, useSetting } from "@/stores/hooks";
 import { runApp } from "@/stores/lifecycle";
 
+// In a browser screens are off by default, which would leave hidden tabs in reach of the keyboard.
+enableScreens();
 enableFreeze();
 
 export const unstable_settings = { screenErrorBoundary: Crashed };

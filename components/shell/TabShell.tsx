@@ -1,8 +1,7 @@
-import { TabSlot, useTabsWithTriggers, useTabTrigger } from "expo-router/ui";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../ui/Icon";
 import { usePalette } from "../ui/look";
@@ -11,38 +10,46 @@ import { Text } from "../ui/Text";
 import { Touch } from "../ui/Touch";
 
 const TABS = [
-  { type: "internal", name: "home", href: "/", icon: "place" },
-  { type: "internal", name: "week", href: "/week", icon: "view-week" },
-  { type: "internal", name: "plans", href: "/plans", icon: "event-available" },
-  { type: "internal", name: "settings", href: "/settings", icon: "settings" },
+  { name: "home", route: "index", icon: "place" },
+  { name: "week", route: "week", icon: "view-week" },
+  { name: "plans", route: "plans", icon: "event-available" },
+  { name: "settings", route: "settings", icon: "settings" },
 ] as const;
 
 export function TabShell(): ReactNode {
-  const { NavigationContent } = useTabsWithTriggers({
-    triggers: [...TABS],
-  });
-  const { bottom } = useSafeAreaInsets();
-  const { line } = usePalette();
   return (
-    <NavigationContent>
-      <AboveTabs value>
-        <TabSlot style={styles.screens} />
-      </AboveTabs>
-      <View role="navigation" style={[styles.bar, { borderColor: line, paddingBottom: bottom }]}>
-        <View role="tablist" style={styles.tabs}>
-          {TABS.map((tab) => (
-            <Tab key={tab.name} {...tab} />
-          ))}
-        </View>
-      </View>
-    </NavigationContent>
+    <AboveTabs value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />} />
+    </AboveTabs>
   );
 }
 
-function Tab({ name, icon }: (typeof TABS)[number]): ReactNode {
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { line } = usePalette();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { borderColor: line, paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            isFocused={tab.route === current}
+            onPress={() => navigation.navigate(tab.route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type TabProps = (typeof TABS)[number] & { isFocused: boolean; onPress: () => void };
+
+function Tab({ name, icon, isFocused, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
-  const { switchTab, triggerProps } = useTabTrigger({ name });
-  const { isFocused } = triggerProps;
   const tone = isFocused ? "ink" : "muted";
   const label = t(`tab.${name}`);
   return (
@@ -51,7 +58,7 @@ function Tab({ name, icon }: (typeof TABS)[number]): ReactNode {
       aria-selected={isFocused}
       testID={`tab-${name}`}
       label={label}
-      onPress={() => switchTab(name, {})}
+      onPress={onPress}
       style={styles.tab}
     >
       <Icon name={icon} size={28} tone={tone} />
@@ -63,7 +70,6 @@ function Tab({ name, icon }: (typeof TABS)[number]): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screens: { flexShrink: 1, flexBasis: 0 },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   // With very large text the tabs wrap, so that no label is cut.
   tabs: { flexDirection: "row", flexWrap: "wrap" },

@@ -72,3 +72,22 @@ test("a wrong language can be put right before there is any place", async ({ pho
   await page.getByRole("combobox").selectOption("English");
   await expect(phone.text("Search by name")).toBeVisible();
 });
+
+test("the verdict and its age show before the router has loaded, and stay put once it has", async ({
+  phone,
+  page,
+}) => {
+  let release;
+  const released = new Promise((done) => (release = done));
+  await page.route("**/Screens-*.js", (route) => released.then(() => route.continue()));
+  await phone.setOnline(false);
+  const opening = phone.open(savedAs({ forecasts: [forecastOf({}, at(3))] }));
+  await expect(phone.get("banner")).toContainText("3 h ago");
+  await expect(phone.get("verdict")).toHaveText("Good day to be outside");
+  const { y } = await phone.get("verdict").boundingBox();
+
+  release();
+  await opening;
+  await phone.get("advice-umbrella").waitFor();
+  expect((await phone.get("verdict").boundingBox()).y).toBe(y);
+});
