@@ -3,7 +3,7 @@ import type { Hour } from "@/forecast/timeline";
 import { type HourMark, type Level, type Phrase, phrase } from "./advice";
 import { startOf } from "./hours";
 import { firstFound, highest } from "./lists";
-import { fallOf, isShowery, isStormy, LIKELY_CHANCE, SOME_CHANCE } from "./rain";
+import { type Fall, fallOf, isShowery, isStormy, LIKELY_CHANCE, SOME_CHANCE } from "./rain";
 
 export const GALE_KMH = 40;
 export const WINDY_KMH = 25;
@@ -16,7 +16,7 @@ export const feelsFreezing = (hour: Hour): boolean => hour.feelsC <= 0;
 export const feelsBitter = (hour: Hour): boolean => hour.feelsC <= -10;
 export const isDangerouslyCold = (hour: Hour): boolean => hour.feelsC <= -28;
 
-export type PlanCause = "storm" | "rain" | "wind" | "cold" | "heat";
+type PlanCause = "storm" | "rain" | "wind" | "cold" | "heat";
 type Cause = PlanCause | "showers" | "dangerousHeat" | "dangerousCold";
 
 /** Something that spoils an hour out of doors. */
@@ -50,7 +50,7 @@ export const OUTDOOR_OBSTACLES: Obstacle<Cause>[] = [
   { cause: "showers", level: "caution", applies: isShowery, severity: earliest },
 ];
 
-export type Setback<C extends Cause = Cause> = { cause: C; level: Level; hour: Hour };
+type Setback<C extends Cause = Cause> = { cause: C; level: Level; hour: Hour };
 
 /** The worst obstacle in these hours, and the hour to name for it. */
 export function worstSetback<C extends Cause>(
@@ -63,7 +63,7 @@ export function worstSetback<C extends Cause>(
   });
 }
 
-function nameOf(cause: Cause, hour: Hour): Exclude<Cause, "rain"> | ReturnType<typeof fallOf> {
+function nameOf(cause: Cause, hour: Hour): Exclude<Cause, "rain"> | Fall {
   return cause === "rain" ? fallOf([hour]) : cause;
 }
 

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useLayoutEffect } from "react";
+import { Platform } from "react-native";
 import { enableFreeze, enableScreens } from "react-native-screens";
 import { useStore } from "zustand";
 
@@ -9,7 +10,7 @@ import { useApp, useSetting } from "@/stores/hooks";
 import { runApp } from "@/stores/lifecycle";
 
 // In a browser screens are off by default, which would leave hidden tabs in reach of the keyboard.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 enableFreeze();
 
 export const unstable_settings = { screenErrorBoundary: Crashed };

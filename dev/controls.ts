@@ -10,7 +10,7 @@ export const CHOICES = {
   voice: ["captions", "the browser's", "none"],
 } as const;
 
-export type Controls = { [K in keyof typeof CHOICES]: (typeof CHOICES)[K][number] } & {
+type Controls = { [K in keyof typeof CHOICES]: (typeof CHOICES)[K][number] } & {
   town: string;
   clockShiftMs: number;
 };

@@ -53,7 +53,6 @@ export const ForecastSchema = v.object({
   daily: v.pipe(v.array(DayPointSchema), v.nonEmpty()),
 });
 
-export type HourPoint = v.InferOutput<typeof HourPointSchema>;
 export type DayPoint = v.InferOutput<typeof DayPointSchema>;
 export type Forecast = v.InferOutput<typeof ForecastSchema>;
 export type Position = { latitude: number; longitude: number };

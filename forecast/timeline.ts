@@ -37,7 +37,7 @@ export type Day = {
   sunset: Minutes;
 };
 
-export type Timeline = { hours: Hour[]; days: Map<IsoDate, Day> };
+type Timeline = { hours: Hour[]; days: Map<IsoDate, Day> };
 
 /** The furthest that any rule looks ahead. Past the forecast's end it finds unknown hours. */
 const PADDING_HOURS = 48;

@@ -5,7 +5,7 @@ import { tidy, withWesternDigits } from "./text";
 
 export const MAX_HECTARES = 1000;
 
-export type AreaReading =
+type AreaReading =
   | { area: number | null; fault?: undefined }
   | { fault: "notANumber" | "tooLarge" }
   | { fault: "ambiguous"; whole: string; fraction: string };

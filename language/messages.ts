@@ -9,7 +9,7 @@ import type { Day } from "@/forecast/timeline";
 import { cardInBrief, fitName, staleNote, verdictPhrases } from "./passages";
 import { capitalised, type Style, type Words, wordsFor } from "./words";
 
-export const MESSAGE_LIMIT = 500;
+const MESSAGE_LIMIT = 500;
 
 /** What every shared message needs. It holds the place's name, and never its coordinates. */
 export type Sender = { style: Style; placeName: string; forecast?: Forecast | null; now: number };

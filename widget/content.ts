@@ -15,7 +15,7 @@ import { readSnapshot } from "./snapshot";
 
 export type WidgetServices = Pick<Services, "storage" | "now" | "fetch" | "preferences">;
 
-export type WidgetWeather = {
+type WidgetWeather = {
   date: string;
   sky: Sky;
   isNight: boolean;

@@ -7,7 +7,7 @@ import { readSettings } from "@/stores/settingsStore";
 import { readForecast } from "@/stores/storage/forecastCache";
 import { KEYS } from "@/stores/storage/format";
 
-export type Snapshot = {
+type Snapshot = {
   settings: Settings;
   place: Place | undefined;
   forecast: Forecast | null;

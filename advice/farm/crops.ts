@@ -53,7 +53,7 @@ export function seasonDay(crop: Planting, date: IsoDate): number {
 }
 
 /** The stage on a day of the season, and how much of it has gone by. Null once it is over. */
-export function growthOn({ days }: Season, day: number): { stage: Stage; done: number } | null {
+function growthOn({ days }: Season, day: number): { stage: Stage; done: number } | null {
   if (!days) return { stage: "full", done: 0 };
   let left = day;
   for (const [index, length] of days.entries()) {

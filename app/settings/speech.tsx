@@ -5,7 +5,7 @@ import { SettingsPage } from "@/components/settings/SettingsPage";
 import { nearestRate, SPEECH_RATES } from "@/components/settings/speechRates";
 import { useChoice } from "@/components/settings/useChoice";
 import { Choices } from "@/components/ui/Choices";
-import { useSpeaker } from "@/components/weather/SpeakButton";
+import { useSpeaker } from "@/components/weather/useSpeaker";
 
 export default function SpeechSettings(): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Caption, Text } from "./Text";
 import { Touch } from "./Touch";
 import { Underline } from "./Underline";
 
-export type Option<T> = { value: T; label: string; picture?: ReactNode; testID?: string };
+type Option<T> = { value: T; label: string; picture?: ReactNode; testID?: string };
 
 export type ChoiceProps<T> = {
   label: string;

@@ -11,7 +11,7 @@ import { FieldError } from "./Field";
 import { layout } from "./layout";
 import { Column, goBack, Screen } from "./Screen";
 
-export type Deletion = { question: string; hint: string; run: () => Promise<void> };
+type Deletion = { question: string; hint: string; run: () => Promise<void> };
 
 type Props = {
   title: string;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeProps } from "react-native";
 
+import { keepTimesWhole } from "./keepTimesWhole";
 import { useLook } from "./look";
 import { TEXT_SIZES, type Tone } from "./theme";
 
@@ -13,6 +14,7 @@ export function Text({
   tone = "ink",
   centred,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { palette, fontFamily } = useLook();
@@ -25,7 +27,9 @@ export function Text({
     <NativeText
       {...props}
       style={[{ fontSize, lineHeight, color: palette[tone], fontFamily, textAlign }, style]}
-    />
+    >
+      {typeof children === "string" ? keepTimesWhole(children) : children}
+    </NativeText>
   );
 }
 

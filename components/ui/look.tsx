@@ -3,7 +3,7 @@ import { createContext, type ReactNode, use, useMemo } from "react";
 import { type Palette, PALETTES } from "./theme";
 
 /** `palette` is the `theme`, except inside a `Tinted`. */
-export type Look = { theme: Palette; palette: Palette; fontFamily?: string };
+type Look = { theme: Palette; palette: Palette; fontFamily?: string };
 
 export const LookContext = createContext<Look>({ theme: PALETTES.light, palette: PALETTES.light });
 

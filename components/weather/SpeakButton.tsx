@@ -1,7 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback, useId } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 
 import type { Forecast } from "@/forecast/forecast";
 import { staleNote } from "@/language/passages";
@@ -10,20 +8,7 @@ import type { Passage } from "@/stores/voiceStore";
 
 import { IconButton, LabelledButton } from "../ui/buttons";
 import { useWords } from "../ui/useWords";
-
-type Speaker = { isSpeaking: boolean; speak: (passages: Passage[]) => void; stop: () => void };
-
-/** A voice that falls silent when its screen is left or its `subject` changes. */
-export function useSpeaker(subject = ""): Speaker {
-  const { voice } = useApp();
-  const speaker = useId() + subject;
-  useFocusEffect(useCallback(() => () => voice.stop(speaker), [voice, speaker]));
-  return {
-    isSpeaking: useStore(voice, (state) => state.speaker === speaker),
-    speak: (passages) => void voice.speak(speaker, passages),
-    stop: () => voice.stop(speaker),
-  };
-}
+import { useSpeaker } from "./useSpeaker";
 
 type Props = {
   passages: () => Passage[];

@@ -9,7 +9,7 @@ export type HourWeather = Record<
   "temp" | "feels" | "chance" | "rain" | "wind" | "gust" | "humidity" | "code",
   Value
 >;
-export type DayWeather = { et0: Value; uv: Value; sunrise: string; sunset: string };
+type DayWeather = { et0: Value; uv: Value; sunrise: string; sunset: string };
 
 /** `day` counts from today, and starts at −1. What is left out is fair and mild. */
 export type Weather = {
