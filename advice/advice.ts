@@ -6,6 +6,8 @@ import type { CropKind } from "./farm/crops";
 /** Good: go ahead. Caution: act or check. Poor: don't. Unknown: the forecast cannot say. */
 export type Level = "good" | "caution" | "poor" | "unknown";
 
+export const isWarning = (level: Level): boolean => level === "caution" || level === "poor";
+
 /** When something happens within a day, and the plainest way to say so. */
 export type Timing = Span & {
   shape: "span" | "around" | "until" | "after" | "from" | keyof Table["timing"];

@@ -1,7 +1,7 @@
 import type { IsoDate } from "@/forecast/calendar";
 import type { Outlook } from "@/forecast/outlook";
 
-import type { Advice, Level, Mode } from "./advice";
+import { type Advice, isWarning, type Level, type Mode } from "./advice";
 import { laundryAdvice } from "./city/laundry";
 import { outdoorAdvice } from "./city/outdoor";
 import { temperatureAdvice } from "./city/temperature";
@@ -48,8 +48,7 @@ const HIGH_STAKES: Partial<Record<Advice["kind"], number>> = {
 };
 
 function importance({ kind, level }: Advice): number {
-  const isWarning = level === "poor" || level === "caution";
-  return URGENCY[level] + (isWarning ? (HIGH_STAKES[kind] ?? 0) : 0);
+  return URGENCY[level] + (isWarning(level) ? (HIGH_STAKES[kind] ?? 0) : 0);
 }
 
 /** The cards that say something, the most important first. */

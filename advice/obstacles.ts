@@ -5,8 +5,8 @@ import { startOf } from "./hours";
 import { firstFound, highest } from "./lists";
 import { type Fall, fallOf, isShowery, isStormy, LIKELY_CHANCE, SOME_CHANCE } from "./rain";
 
-export const GALE_KMH = 40;
 export const WINDY_KMH = 25;
+export const isGale = (hour: Hour): boolean => hour.windKmh >= 40;
 
 /** Feels-like bands, from the US heat index and the Canadian wind chill. */
 export const isDangerouslyHot = (hour: Hour): boolean => hour.feelsC >= 39;
@@ -35,7 +35,7 @@ const wind = (hour: Hour): number => hour.windKmh;
 export const PLAN_OBSTACLES: Obstacle<PlanCause>[] = [
   { cause: "storm", level: "poor", applies: isStormy, severity: earliest },
   { cause: "rain", level: "poor", applies: (h) => h.chance >= LIKELY_CHANCE, severity: earliest },
-  { cause: "wind", level: "poor", applies: (h) => h.windKmh >= GALE_KMH, severity: wind },
+  { cause: "wind", level: "poor", applies: isGale, severity: wind },
   { cause: "rain", level: "caution", applies: (h) => h.chance >= SOME_CHANCE, severity: earliest },
   { cause: "cold", level: "caution", applies: (h) => h.tempC < 5, severity: (h) => -h.tempC },
   { cause: "heat", level: "caution", applies: (h) => h.tempC > 32, severity: (h) => h.tempC },

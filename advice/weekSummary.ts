@@ -4,13 +4,7 @@ import type { Hour } from "@/forecast/timeline";
 import { type Phrase, phrase } from "./advice";
 import { daysFrom, remaining } from "./hours";
 import { firstFound, hasAny, lastOf, type NonEmpty, runsOf } from "./lists";
-import {
-  feelsFreezing,
-  feelsHot,
-  GALE_KMH,
-  isDangerouslyCold,
-  isDangerouslyHot,
-} from "./obstacles";
+import { feelsFreezing, feelsHot, isDangerouslyCold, isDangerouslyHot, isGale } from "./obstacles";
 import { fallsAsSnow, isDry, isShowery, isStormy, isWet } from "./rain";
 import { type Period, periodOf } from "./verdict/period";
 
@@ -20,7 +14,7 @@ const WARNINGS = [
   { name: "storm", applies: isStormy },
   { name: "dangerousHeat", applies: isDangerouslyHot },
   { name: "dangerousCold", applies: isDangerouslyCold },
-  { name: "gale", applies: (hour: Hour) => hour.windKmh >= GALE_KMH },
+  { name: "gale", applies: isGale },
 ] as const;
 
 /** One sentence on the days ahead, and the worst thing in them. */

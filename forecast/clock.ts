@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz/tzOffset";
 
-import { HOUR_MS, type IsoDate, MINUTE_MS, type Minutes, minutesOf, timeOf } from "./calendar";
+import { type IsoDate, MINUTE_MS, type Minutes, minutesOf, timeOf } from "./calendar";
 import type { Forecast } from "./forecast";
 import { hourAt } from "./timeline";
 
@@ -28,7 +28,7 @@ export function clockAt(
     return { date: hour.date, minutes: hour.hour * 60 + Math.floor((now - hour.at) / MINUTE_MS) };
   }
   const known = zoneOffset(place.timezone, now);
-  const bySun = (Math.round(place.longitude / 15) * HOUR_MS) / MINUTE_MS;
+  const bySun = Math.round(place.longitude / 15) * 60;
   const local = localIso(now, Number.isNaN(known) ? bySun : known);
   return { date: local.slice(0, 10), minutes: minutesOf(local.slice(11)) };
 }

@@ -19,7 +19,7 @@ export const LOCATION_FAULTS = ["denied", "off", "failed"] as const;
 export type LocationFault = (typeof LOCATION_FAULTS)[number];
 
 export type Locator = {
-  /** Asks for permission if need be. Always settles. */
+  /** Asks for permission if need be. Settles soon after the prompt is answered. */
   ask: () => Promise<Position | LocationFault>;
   /** Never shows a prompt, and gives up quickly. */
   peek: () => Promise<Position | null>;

@@ -3,7 +3,7 @@ import { isClearCode } from "@/forecast/codes";
 import type { Outlook } from "@/forecast/outlook";
 import type { Hour } from "@/forecast/timeline";
 
-import { type Advice, type HourMark, type Level, phrase } from "../advice";
+import { type Advice, type HourMark, isWarning, type Level, phrase } from "../advice";
 import { hoursBetween, remaining, startOf } from "../hours";
 import { hasAny, highest, lowest, type NonEmpty } from "../lists";
 import { cannotSay } from "../unknown";
@@ -76,7 +76,7 @@ function nightOf(outlook: Outlook, date: IsoDate): Night {
 export function frostNights(outlook: Outlook): { date: IsoDate; level: Level }[] {
   return [addDays(outlook.today, -1), ...outlook.dates]
     .map((date) => ({ date, level: MARKS[nightOf(outlook, date).threat].level }))
-    .filter(({ level }) => level === "caution" || level === "poor");
+    .filter(({ level }) => isWarning(level));
 }
 
 function threatAt({ tempC, windKmh, code }: Hour): Threat {

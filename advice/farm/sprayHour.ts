@@ -18,7 +18,6 @@ type Block = "washOff" | "wind" | "gusts" | "tooCold" | "tooHot";
 type Flag = "rainRisk" | "stormRisk" | "unsure" | "stillAir" | "fog" | "twilight" | "dryAir";
 
 export type SprayCheck = {
-  hour: Hour;
   /** Poor is blocked; caution is permitted but flagged. */
   level: Level;
   why: Block | Flag | "good" | "unknown";
@@ -52,18 +51,8 @@ export function explainSpray({ why, culprit }: SprayCheck): Phrase {
 function judge(outlook: Outlook, hour: Hour): SprayCheck {
   const { windKmh, gustKmh, tempC, humidity, code } = hour;
   const ahead = hoursFrom(outlook, hour, RAINFAST_HOURS);
-  const blocked = (why: Block, culprit = hour): SprayCheck => ({
-    hour,
-    level: "poor",
-    why,
-    culprit,
-  });
-  const flagged = (why: Flag, culprit = hour): SprayCheck => ({
-    hour,
-    level: "caution",
-    why,
-    culprit,
-  });
+  const blocked = (why: Block, culprit = hour): SprayCheck => ({ level: "poor", why, culprit });
+  const flagged = (why: Flag, culprit = hour): SprayCheck => ({ level: "caution", why, culprit });
 
   const rain = ahead.find(hasRain);
   if (rain) return blocked("washOff", rain);
@@ -72,7 +61,7 @@ function judge(outlook: Outlook, hour: Hour): SprayCheck {
   if (tempC < 10) return blocked("tooCold");
   if (tempC > 30) return blocked("tooHot");
   if (Number.isNaN(windKmh + gustKmh + tempC) || ahead.some((h) => Number.isNaN(h.rainMm))) {
-    return { hour, level: "unknown", why: "unknown", culprit: hour };
+    return { level: "unknown", why: "unknown", culprit: hour };
   }
 
   const wet = ahead.find(isWet);
@@ -86,7 +75,7 @@ function judge(outlook: Outlook, hour: Hour): SprayCheck {
   if (isFogCode(code)) return flagged("fog");
   if (windKmh < 11 && code <= 2 && isTwilight(outlook, hour)) return flagged("twilight");
   if (tempC - wetBulbC(tempC, humidity) > 10) return flagged("dryAir");
-  return { hour, level: "good", why: "good", culprit: hour };
+  return { level: "good", why: "good", culprit: hour };
 }
 
 /** Around a clear night, cool air lies on the ground and carries fine drops off the field. */

@@ -1,7 +1,7 @@
 import type { IsoDate } from "@/forecast/calendar";
 import type { Outlook } from "@/forecast/outlook";
 
-import { type Advice, type CardKind, type Level, type Phrase, phrase } from "../advice";
+import { type Advice, type CardKind, isWarning, type Level, type Phrase, phrase } from "../advice";
 import { remaining, spanOf } from "../hours";
 import { highest } from "../lists";
 import { dryingAdvice } from "./drying";
@@ -63,7 +63,7 @@ export function farmFlags(outlook: Outlook, date: IsoDate): FarmNote[] {
   return [
     ...(spray.date === date ? sprayFlag(spray) : []),
     ...(water.date === date ? [brief(water)] : []),
-    ...(frost.level === "caution" || frost.level === "poor" ? [brief(frost)] : []),
+    ...(isWarning(frost.level) ? [brief(frost)] : []),
   ];
 }
 

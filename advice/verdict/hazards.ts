@@ -1,9 +1,9 @@
 import { isIceCode, isSnowCode } from "@/forecast/codes";
 
 import type { Phrase } from "../advice";
-import { hasAny, highest, lowest } from "../lists";
-import { GALE_KMH, isDangerouslyCold, isDangerouslyHot } from "../obstacles";
-import { hasRain, isStormy, isWet, LIKELY_CHANCE } from "../rain";
+import { hasAny, lowest } from "../lists";
+import { isDangerouslyCold, isDangerouslyHot, isGale } from "../obstacles";
+import { fallOf, hasRain, isStormy, isWet } from "../rain";
 import { timingOf } from "../timing";
 import { about, type Period } from "./period";
 
@@ -30,13 +30,12 @@ export function hazardOf(period: Period): Phrase | undefined {
     return about(period, "dangerousCold", { temp: lowest(cold, (hour) => hour.feelsC).feelsC });
   }
 
-  const gales = hours.filter(({ windKmh }) => windKmh >= GALE_KMH);
+  const gales = hours.filter(isGale);
   if (hasAny(gales)) return about(period, "gale", { when: timingOf(gales, hours) });
 
   const snow = hours.filter(({ code }) => isSnowCode(code));
   if (hasAny(snow) && snow.length >= 2) {
-    const isLikely = highest(snow, (hour) => hour.chance).chance >= LIKELY_CHANCE;
-    return about(period, isLikely ? "snowLikely" : "snowPossible", { when: timingOf(snow, hours) });
+    return about(period, fallOf(snow), { when: timingOf(snow, hours) });
   }
   return undefined;
 }

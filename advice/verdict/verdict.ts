@@ -2,7 +2,7 @@ import type { IsoDate } from "@/forecast/calendar";
 import { isIceCode } from "@/forecast/codes";
 import type { Outlook } from "@/forecast/outlook";
 
-import type { Mode, Phrase } from "../advice";
+import { isWarning, type Mode, type Phrase } from "../advice";
 import { type Condition, conditionOf, type Sky, skyOfDay } from "../condition";
 import { frostAdvice } from "../farm/frost";
 import { startOf } from "../hours";
@@ -64,5 +64,5 @@ function sentencesOf(period: Period, condition: Condition): NonEmpty<Phrase> {
 
 function frostWarning(outlook: Outlook, date: IsoDate): Phrase | undefined {
   const { level, answer } = frostAdvice(outlook, date);
-  return level === "caution" || level === "poor" ? answer : undefined;
+  return isWarning(level) ? answer : undefined;
 }

@@ -3,19 +3,21 @@ import { StyleSheet, View } from "react-native";
 
 import { phrase } from "@/advice/advice";
 import type { Slot } from "@/advice/plans/planFit";
+import { usePlaceClock } from "@/stores/hooks";
+import type { Place } from "@/stores/place";
 
 import { TEXT_INDENT } from "../advice/AdviceRow";
 import { LinkButton } from "../ui/buttons";
 import { Caption } from "../ui/Text";
 import { useWords } from "../ui/useWords";
-import type { Rating } from "./useRating";
+import { useBetterTimes } from "./useRating";
 
-type Props = { rating: Rating; onPick: (offer: Slot) => void };
+type Props = { slot: Slot; place: Place; onPick: (offer: Slot) => void };
 
 /** Good times for a plan that needs one. */
-export function BetterTimes({ rating: { offers, today }, onPick }: Props): ReactNode {
-  const { words, aloud } = useWords(today);
-  if (!offers) return null;
+export function BetterTimes({ slot, place, onPick }: Props): ReactNode {
+  const { words, aloud } = useWords(usePlaceClock(place).date);
+  const offers = useBetterTimes(slot, place);
 
   return (
     <View style={styles.offers}>

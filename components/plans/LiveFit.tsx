@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isWarning } from "@/advice/advice";
 import type { Slot } from "@/advice/plans/planFit";
 import { planMessage } from "@/language/messages";
 import { fitInFull, fitName, staleNote } from "@/language/passages";
@@ -23,8 +24,7 @@ type Props = { title: string; slot: Slot; place: Place; move: (to: Slot) => Prom
 /** The weather fit of the plan as it stands in the form. */
 export function LiveFit({ title, slot, place, move }: Props): ReactNode {
   const now = useStatus((status) => status.now);
-  const rating = useRating(slot, place);
-  const { fit, forecast, today } = rating;
+  const { fit, forecast, today } = useRating(slot, place);
   const { words, aloud } = useWords(today);
   const whenAndWhere = `${placeName(aloud.t, place)}, ${aloud.day(slot.date)}, ${aloud.span(slot)}`;
   const spokenFit = aloud.t("grammar.labelled", {
@@ -51,7 +51,7 @@ export function LiveFit({ title, slot, place, move }: Props): ReactNode {
           )}
         </AdviceRow>
       </Sentence>
-      <BetterTimes rating={rating} onPick={move} />
+      {fit && isWarning(fit.level) && <BetterTimes slot={slot} place={place} onPick={move} />}
       {fit && (
         <View style={[layout.wrap, styles.actions]}>
           <SpeakButton

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isWarning } from "@/advice/advice";
 import { fitInFull, fitName, staleNote } from "@/language/passages";
 import { capitalised, type Words } from "@/language/words";
 import { useStatus } from "@/stores/hooks";
@@ -22,8 +23,7 @@ type Props = { plan: Plan; place: Place; onMove: MovePlan };
 export const PlanRow = memo(function PlanRow({ plan, place, onMove }: Props): ReactNode {
   const now = useStatus((status) => status.now);
   const slot = slotOf(plan);
-  const rating = useRating(slot, place);
-  const { fit, forecast, today } = rating;
+  const { fit, forecast, today } = useRating(slot, place);
   const { words, aloud } = useWords(today);
 
   const name = planName(words.t, plan);
@@ -51,7 +51,9 @@ export const PlanRow = memo(function PlanRow({ plan, place, onMove }: Props): Re
           </Caption>
         </AdviceRow>
       </Touch>
-      <BetterTimes rating={rating} onPick={(offer) => onMove(plan, offer, words)} />
+      {fit && isWarning(fit.level) && (
+        <BetterTimes slot={slot} place={place} onPick={(offer) => onMove(plan, offer, words)} />
+      )}
     </View>
   );
 });

@@ -11,8 +11,6 @@ import type { Place } from "@/stores/place";
 export type Rating = {
   /** Missing once the plan is over. */
   fit?: Fit;
-  /** Missing unless the plan is Risky or Poor. */
-  offers?: Slot[];
   forecast?: Forecast;
   today: IsoDate;
 };
@@ -31,10 +29,15 @@ export function useRating({ kind, date, start, end }: Slot, place: Place): Ratin
     const today = clock.date;
     if (isOver(slot, clock)) return { today };
     if (!outlook) return { today, fit: NO_FORECAST };
-
-    const fit = planFit(outlook, slot);
-    const needsMoving = fit.level === "caution" || fit.level === "poor";
-    const offers = needsMoving ? betterTimes(outlook, slot, clock.minutes) : undefined;
-    return { today, fit, offers, forecast: outlook.forecast };
+    return { today, fit: planFit(outlook, slot), forecast: outlook.forecast };
   }, [kind, date, start, end, outlook, clock]);
+}
+
+export function useBetterTimes({ kind, date, start, end }: Slot, place: Place): Slot[] {
+  const outlook = useOutlook(place.id);
+  const { minutes } = usePlaceClock(place);
+  return useMemo(
+    () => (outlook ? betterTimes(outlook, { kind, date, start, end }, minutes) : []),
+    [kind, date, start, end, outlook, minutes],
+  );
 }

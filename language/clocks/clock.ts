@@ -35,3 +35,10 @@ export const dial = (time: Minutes): string => dialHour(time) + pastTheHour(time
 export function sharePart({ start, end }: Span, partOfDay: (time: Minutes) => string): boolean {
   return partOfDay(start) === partOfDay(end) && end - start < DAY / 2;
 }
+
+/** "3 pm", with a language's own marks for the two halves of the day. */
+export const dialWith = (time: Minutes, am: string, pm: string): string =>
+  `${dial(time)} ${isMorning(time) ? am : pm}`;
+
+/** A 24-hour time is for the eye only. */
+export const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;

@@ -1,9 +1,17 @@
 import type { Minutes } from "@/forecast/calendar";
 
-import { type Clock, type ClockStyle, dial, digital, isMidnight, isMorning, isNoon } from "./clock";
+import {
+  type Clock,
+  dial,
+  dialWith,
+  digital,
+  isDigital,
+  isMidnight,
+  isMorning,
+  isNoon,
+} from "./clock";
 
-const withHalf = (time: Minutes): string => `${dial(time)} ${isMorning(time) ? "am" : "pm"}`;
-const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;
+const withHalf = (time: Minutes): string => dialWith(time, "am", "pm");
 
 function named(time: Minutes): string {
   if (isNoon(time)) return "noon";

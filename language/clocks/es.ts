@@ -5,10 +5,11 @@ import {
   type ClockStyle,
   dial,
   dialHour,
+  dialWith,
   digital,
   hourOf,
+  isDigital,
   isMidnight,
-  isMorning,
   isNoon,
   type Relation,
   sharePart,
@@ -24,7 +25,6 @@ const PREPOSITIONS: Record<Relation, string> = {
   by: "antes de",
 };
 
-const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;
 const figures = (time: Minutes): string => digital(time).replace(/^0/, "");
 const counted = (time: Minutes): string => (dial(time) === "1" ? "una" : dial(time));
 
@@ -44,8 +44,7 @@ function withArticle(time: Minutes, style: ClockStyle): string {
 }
 
 export const spanishClock: Clock = {
-  label: (time, style) =>
-    isDigital(style) ? figures(time) : `${dial(time)} ${isMorning(time) ? "a.m." : "p.m."}`,
+  label: (time, style) => (isDigital(style) ? figures(time) : dialWith(time, "a.m.", "p.m.")),
   phrase: (relation, time, style) =>
     `${PREPOSITIONS[relation]} ${withArticle(time, style)}`.replace(/(^a| de) el /, "$1l "),
   span({ start, end }, style) {

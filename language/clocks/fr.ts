@@ -3,8 +3,8 @@ import type { Minutes } from "@/forecast/calendar";
 import {
   type Clock,
   type ClockStyle,
-  dial,
   dialHour,
+  dialWith,
   hourOf,
   isMidnight,
   isMorning,
@@ -51,7 +51,7 @@ const elided = (text: string): string => text.replace("de une", "d’une");
 
 export const frenchClock: Clock = {
   label: (time, { twelveHour }) =>
-    twelveHour ? `${dial(time)} ${isMorning(time) ? "AM" : "PM"}` : figures(hourOf(time), time),
+    twelveHour ? dialWith(time, "AM", "PM") : figures(hourOf(time), time),
   phrase: (relation, time, style) => elided(`${PREPOSITIONS[relation]} ${named(time, style)}`),
   span: ({ start, end }, style) => elided(`de ${named(start, style)} à ${named(end, style)}`),
 };

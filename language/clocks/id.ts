@@ -6,6 +6,7 @@ import {
   dialHour,
   digital,
   hourOf,
+  isDigital,
   pastTheHour,
   type Relation,
 } from "./clock";
@@ -20,7 +21,6 @@ const PREPOSITIONS: Record<Relation, string> = {
   by: "sebelum ",
 };
 
-const isDigital = ({ twelveHour, spoken }: ClockStyle): boolean => !twelveHour && !spoken;
 const figures = (time: Minutes): string => digital(time).replace(":", ".");
 
 function partOfDay(time: Minutes): string {

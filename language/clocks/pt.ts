@@ -3,11 +3,10 @@ import type { Minutes } from "@/forecast/calendar";
 import {
   type Clock,
   type ClockStyle,
-  dial,
   dialHour,
+  dialWith,
   hourOf,
   isMidnight,
-  isMorning,
   isNoon,
   pastTheHour,
   type Relation,
@@ -51,9 +50,7 @@ function after(
 
 export const portugueseClock: Clock = {
   label: (time, { twelveHour }) =>
-    twelveHour
-      ? `${dial(time)} ${isMorning(time) ? "AM" : "PM"}`
-      : `${hourOf(time)}h${pastTheHour(time, "")}`,
+    twelveHour ? dialWith(time, "AM", "PM") : `${hourOf(time)}h${pastTheHour(time, "")}`,
   phrase: (relation, time, style) => after(PREPOSITIONS[relation], time, style),
   span: ({ start, end }, style) =>
     `${after(["da", "das", "do"], start, style)} ${after(PREPOSITIONS.at, end, style)}`,
