@@ -4,6 +4,7 @@ import type { Outlook } from "@/forecast/outlook";
 import { type Advice, type CardKind, isWarning, type Level, type Phrase, phrase } from "../advice";
 import { remaining, spanOf } from "../hours";
 import { highest } from "../lists";
+import type { Crop } from "./crops";
 import { dryingAdvice } from "./drying";
 import { frostAdvice, frostNights } from "./frost";
 import { irrigationAdvice } from "./irrigation";
@@ -55,9 +56,9 @@ function bestSprayDay(outlook: Outlook): FarmNote {
 }
 
 /** The flags on a day's row in Week: spraying, water and any frost. */
-export function farmFlags(outlook: Outlook, date: IsoDate): FarmNote[] {
+export function farmFlags(outlook: Outlook, date: IsoDate, crops: Crop[]): FarmNote[] {
   const spray = sprayAdvice(outlook, date);
-  const water = irrigationAdvice(outlook, date, []);
+  const water = irrigationAdvice(outlook, date, crops);
   const frost = frostAdvice(outlook, date);
   const brief = ({ kind, level, answer }: Advice): FarmNote => ({ kind, level, phrases: [answer] });
   return [

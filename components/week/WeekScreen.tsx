@@ -16,7 +16,10 @@ import { WeekRow } from "./WeekRow";
 export const WeekScreen = memo(function WeekScreen({ place }: { place: Place }): ReactNode {
   const outlook = useOutlook(place.id);
   const mode = useMode(place);
-  const week = useMemo(() => outlook && weekAhead(outlook, mode), [outlook, mode]);
+  const week = useMemo(
+    () => outlook && weekAhead(outlook, mode, place.crops),
+    [outlook, mode, place.crops],
+  );
 
   return (
     <Screen title={<PlaceSwitcher place={place} />}>

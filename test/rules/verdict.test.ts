@@ -157,6 +157,12 @@ describe("the week", () => {
     expect(plan({}, at(6, 4))[0]).toBe("The forecast is too old to pick a day to spray");
   });
 
+  test("flags watering as Home does, for the place's own crops", () => {
+    const coffee = { kind: "coffee", plantedOn: TODAY, area: 10, areaUnit: "m2", method: "can" };
+    const [{ flags }] = weekAhead(outlookOf(during(2, 3, { rain: 8 })), "farmer", [coffee]).days;
+    expect(lineOf(english, flags[1].phrases)).toBe("Irrigate only if the soil is dry");
+  });
+
   test("flags a day with the best part of its window", () => {
     const [{ flags }] = week(
       layers(always({ wind: 20 }), during(6, 11, { wind: 10 }), during(28, 29, { temp: -1 })),
